@@ -1,0 +1,76 @@
+// Imports run one way, from an earlier layer to a later one.
+const LAYERS = [
+  ['navigation'],
+  ['screens'],
+  ['components'],
+  ['context'],
+  ['services'],
+  ['storage', 'notifications', 'native'],
+  ['shield'],
+  ['prayer', 'progress', 'journal'],
+  ['plan'],
+  ['calendar'],
+  ['theme', 'i18n'],
+];
+const PURE = ['shield', 'prayer', 'progress', 'journal', 'plan', 'calendar'];
+const UI = ['navigation', 'screens', 'components'];
+
+const layerRules = LAYERS.flatMap((layer, depth) =>
+  layer.map(folder => {
+    const barred = LAYERS.slice(0, depth + 1)
+      .flat()
+      .filter(other => other !== folder);
+    const patterns = [
+      {
+        group: [...barred, 'preview'].flatMap(other => [
+          `../${other}/*`,
+          `../../${other}/*`,
+        ]),
+        message: 'Imports run one way; see docs/architecture.md.',
+      },
+    ];
+    if (UI.includes(folder)) {
+      patterns.push({
+        group: ['**/storage/**'],
+        message: 'Screens reach storage through src/services.',
+      });
+    }
+    if (PURE.includes(folder) || folder === 'services') {
+      patterns.push({
+        group: ['react', 'react-native*', '@react-*/*', '@notifee/*'],
+        message: 'Rules and services run without a phone.',
+      });
+    }
+    return {
+      files: [`src/${folder}/**`],
+      rules: { 'no-restricted-imports': ['error', { patterns }] },
+    };
+  }),
+);
+
+module.exports = {
+  root: true,
+  extends: '@react-native',
+  ignorePatterns: ['dist/', 'build/', 'android/', 'test-results/'],
+  rules: { 'no-void': ['error', { allowAsStatement: true }] },
+  overrides: [
+    ...layerRules,
+    {
+      files: ['__tests__/**'],
+      env: { jest: true, node: true },
+      rules: {
+        'jest/expect-expect': [
+          'error',
+          { assertFunctionNames: ['expect*', 'fc.assert'] },
+        ],
+      },
+    },
+    {
+      files: ['*.mjs'],
+      env: { node: true, es2022: true },
+      parserOptions: { ecmaVersion: 2022, sourceType: 'module' },
+    },
+    { files: ['preview/**', 'e2e/**'], env: { browser: true } },
+    { files: ['scripts/**', 'bench/**', 'e2e/**'], env: { node: true } },
+  ],
+};
