@@ -1,0 +1,26 @@
+import moment from 'moment';
+import { DAY_MS, MINUTE_MS, type Zone } from './clock';
+
+/** `YYYY-MM-DD`, Gregorian and ASCII. Sorts as text. */
+export type LocalDate = string;
+
+const KEY_FORMAT = 'YYYY-MM-DD';
+
+/** A UTC moment whose fields read as the wall clock does at that instant. */
+export const wallClock = (instant: number, zone: Zone): moment.Moment =>
+  moment.utc(instant + zone(instant) * MINUTE_MS);
+
+export const calendarDay = (date: LocalDate): moment.Moment =>
+  moment.utc(Date.parse(date));
+
+export const localDateAt = (instant: number, zone: Zone): LocalDate =>
+  wallClock(instant, zone).format(KEY_FORMAT);
+
+export const shiftDate = (date: LocalDate, days: number): LocalDate =>
+  calendarDay(date).add(days, 'days').format(KEY_FORMAT);
+
+export const daysFrom = (from: LocalDate, to: LocalDate): number =>
+  (Date.parse(to) - Date.parse(from)) / DAY_MS;
+
+export const mondayOf = (date: LocalDate): LocalDate =>
+  calendarDay(date).startOf('isoWeek').format(KEY_FORMAT);

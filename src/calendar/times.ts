@@ -1,0 +1,66 @@
+import { DAY_MINUTES, DAY_MS, MINUTE_MS, type Zone } from './clock';
+import { localDateAt, shiftDate, wallClock, type LocalDate } from './dates';
+import { asciiDigits } from './digits';
+
+/** `HH:mm` on a 24-hour clock. Sorts as text. */
+export type ClockTime = string;
+
+const wrap = (minutes: number): number =>
+  ((minutes % DAY_MINUTES) + DAY_MINUTES) % DAY_MINUTES;
+
+export const twoDigits = (value: number): string =>
+  String(value).padStart(2, '0');
+
+export const minuteOfTime = (time: ClockTime): number =>
+  Number(time.slice(0, 2)) * 60 + Number(time.slice(3));
+
+export const timeOfMinute = (minute: number): ClockTime =>
+  `${twoDigits(Math.floor(wrap(minute) / 60))}:${twoDigits(wrap(minute) % 60)}`;
+
+export const clockTimeAt = (instant: number, zone: Zone): ClockTime =>
+  wallClock(instant, zone).format('HH:mm');
+
+/** Minutes from one time forward to the other, round midnight if need be. */
+export const minutesForward = (from: ClockTime, to: ClockTime): number =>
+  wrap(minuteOfTime(to) - minuteOfTime(from));
+
+/** A repeated time is its first pass; a skipped one moves on by the gap. */
+function instantOf(date: LocalDate, time: ClockTime, zone: Zone): number {
+  const wall = Date.parse(date) + minuteOfTime(time) * MINUTE_MS;
+  const byOldOffset = wall - zone(wall - DAY_MS) * MINUTE_MS;
+  const byNewOffset = wall - zone(wall + DAY_MS) * MINUTE_MS;
+  return (
+    [byOldOffset, byNewOffset].find(
+      instant => wallClock(instant, zone).valueOf() === wall,
+    ) ?? byOldOffset
+  );
+}
+
+/** The first instant after `now` at which the wall clock shows `time`. */
+export function nextOccurrence(
+  time: ClockTime,
+  now: number,
+  zone: Zone,
+): number {
+  const today = localDateAt(now, zone);
+  const instant = instantOf(today, time, zone);
+  return instant > now ? instant : instantOf(shiftDate(today, 1), time, zone);
+}
+
+const TYPED_TIME = /^(\d{1,2})(?:[:.,h ]?(\d{2}))?\s*(?:([ap])\.?\s?m?\.?)?$/;
+
+/** Reads `7`, `730`, `19:30`, `7.30 pm` and the like; null if it is no time. */
+export function readTypedTime(text: string): ClockTime | null {
+  const match = TYPED_TIME.exec(asciiDigits(text).trim().toLowerCase());
+  if (!match) {
+    return null;
+  }
+  const hour = Number(match[1]);
+  const minute = Number(match[2] ?? 0);
+  const half = match[3];
+  if (minute > 59 || (half ? hour < 1 || hour > 12 : hour > 23)) {
+    return null;
+  }
+  const hour24 = half ? (hour % 12) + (half === 'p' ? 12 : 0) : hour;
+  return timeOfMinute(hour24 * 60 + minute);
+}

@@ -1,0 +1,63 @@
+import type { Zone } from '../calendar/clock';
+import {
+  minutesForward,
+  nextOccurrence,
+  type ClockTime,
+} from '../calendar/times';
+import type { PlanChoices, Slot } from './plan';
+
+type Schedule = Pick<PlanChoices, 'minutes' | 'slots'>;
+
+export const slotLength = (plan: Schedule, slot: Slot): number =>
+  slot.minutes ?? plan.minutes;
+
+export const shieldLength = (plan: PlanChoices): number =>
+  plan.shieldMinutes ?? plan.minutes;
+
+export const dayLength = (plan: Schedule): number =>
+  plan.slots.reduce((sum, slot) => sum + slotLength(plan, slot), 0);
+
+/** Nearest in clock time, round midnight too; on a tie, the one just past. */
+export function nearestSlot(plan: Schedule, time: ClockTime): Slot {
+  const distance = (slot: Slot): number =>
+    Math.min(
+      minutesForward(slot.time, time),
+      minutesForward(time, slot.time) + 0.5,
+    );
+  return plan.slots.reduce((best, slot) =>
+    distance(slot) < distance(best) ? slot : best,
+  );
+}
+
+export interface UpcomingSlot {
+  slot: Slot;
+  at: number;
+}
+
+export const upcomingSlot = (
+  plan: Schedule,
+  now: number,
+  zone: Zone,
+): UpcomingSlot =>
+  plan.slots
+    .map(slot => ({ slot, at: nextOccurrence(slot.time, now, zone) }))
+    .reduce((first, other) => (other.at < first.at ? other : first));
+
+export interface SlotGap {
+  slot: Slot;
+  next: Slot;
+  minutes: number;
+}
+
+/** Each slot with the one after it; the last is followed by the first. */
+export const slotGaps = (slots: Slot[]): SlotGap[] =>
+  slots.length < 2
+    ? []
+    : slots.map((slot, index) => {
+        const next = slots[(index + 1) % slots.length] ?? slot;
+        return { slot, next, minutes: minutesForward(slot.time, next.time) };
+      });
+
+/** The slots whose prayer would still be running when the next one is due. */
+export const overruns = (plan: Schedule): SlotGap[] =>
+  slotGaps(plan.slots).filter(gap => slotLength(plan, gap.slot) > gap.minutes);

@@ -1,0 +1,29 @@
+import {
+  minuteOfTime,
+  minutesForward,
+  timeOfMinute,
+  type ClockTime,
+} from '../calendar/times';
+
+const FIRST = minuteOfTime('07:00');
+const LAST = minuteOfTime('21:00');
+const STEP = 30;
+
+// 29 candidates: one time can crowd only one of them, so 12 always fit.
+const WAKING_HOURS = Array.from({ length: (LAST - FIRST) / STEP + 1 }, (_, i) =>
+  timeOfMinute(FIRST + i * STEP),
+);
+
+/** The waking half hour that is farthest from every time already taken. */
+export function suggestTime(taken: ClockTime[]): ClockTime {
+  const room = (time: ClockTime): number =>
+    Math.min(
+      ...taken.flatMap(other => [
+        minutesForward(time, other),
+        minutesForward(other, time),
+      ]),
+    );
+  return WAKING_HOURS.reduce((best, time) =>
+    room(time) > room(best) ? time : best,
+  );
+}

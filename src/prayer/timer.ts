@@ -1,0 +1,74 @@
+import { SECOND_MS } from '../calendar/clock';
+import { MAX_MINUTES, type Strictness } from '../plan/plan';
+import type { Prayer } from './prayer';
+
+export const lengthSec = (prayer: Prayer): number =>
+  prayer.plannedSec + prayer.addedSec;
+
+const lengthMs = (prayer: Prayer): number => lengthSec(prayer) * SECOND_MS;
+
+function elapsedMs(prayer: Prayer, now: number): number {
+  const byClock = (prayer.pausedAt ?? now) - prayer.startedAt - prayer.pausedMs;
+  // Time is only added at zero, so the planned part is then known to be done.
+  const least = prayer.addedSec > 0 ? prayer.plannedSec * SECOND_MS : 0;
+  return Math.min(Math.max(byClock, least), lengthMs(prayer));
+}
+
+export const elapsedSec = (prayer: Prayer, now: number): number =>
+  Math.floor(elapsedMs(prayer, now) / SECOND_MS);
+
+/** Rounds up, so that 00:00 and Amen arrive together. */
+export const remainingSec = (prayer: Prayer, now: number): number =>
+  lengthSec(prayer) - elapsedSec(prayer, now);
+
+/** When the countdown reaches zero, or null while it is paused. */
+export const endsAt = (prayer: Prayer): number | null =>
+  prayer.pausedAt === null
+    ? prayer.startedAt + prayer.pausedMs + lengthMs(prayer)
+    : null;
+
+export const mayFinish = (prayer: Prayer, now: number): boolean =>
+  prayer.strictness === 'gentle' ||
+  elapsedSec(prayer, now) >= prayer.plannedSec;
+
+export const mayPause = (prayer: Prayer): boolean =>
+  prayer.strictness !== 'strict';
+
+export const mayAdd = (prayer: Prayer, minutes: number): boolean =>
+  lengthSec(prayer) + minutes * 60 <= MAX_MINUTES * 60;
+
+/** The shortest length allowed on the ready screen. */
+export const shortestLength = (
+  strictness: Strictness,
+  usual: number,
+): number => (strictness === 'gentle' ? 1 : usual);
+
+/** Whether a prayer found after a relaunch is too old to resume. */
+export const isStale = (prayer: Prayer, now: number): boolean =>
+  now - prayer.startedAt > 2 * lengthMs(prayer);
+
+/** Counts on from the time elapsed so far, whatever the clock did meanwhile. */
+const countingFrom = (prayer: Prayer, now: number): Prayer => ({
+  ...prayer,
+  pausedMs: now - prayer.startedAt - elapsedMs(prayer, now),
+  pausedAt: null,
+});
+
+// Each change returns the same object when it is not allowed.
+
+export const paused = (prayer: Prayer, now: number): Prayer =>
+  mayPause(prayer) && prayer.pausedAt === null && remainingSec(prayer, now) > 0
+    ? { ...prayer, pausedAt: now }
+    : prayer;
+
+export const resumed = (prayer: Prayer, now: number): Prayer =>
+  prayer.pausedAt === null ? prayer : countingFrom(prayer, now);
+
+export const extended = (
+  prayer: Prayer,
+  now: number,
+  minutes: number,
+): Prayer =>
+  remainingSec(prayer, now) === 0 && mayAdd(prayer, minutes)
+    ? { ...countingFrom(prayer, now), addedSec: prayer.addedSec + minutes * 60 }
+    : prayer;
