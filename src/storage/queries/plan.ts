@@ -1,0 +1,68 @@
+import { toIso } from '../../calendar/clock';
+import type { LocalDate } from '../../calendar/dates';
+import type { Plan, PlanChoices, Slot } from '../../plan/plan';
+import type { Connection } from '../connection';
+
+export interface PlanQueries {
+  get(): Plan | null;
+  save(choices: PlanChoices, today: LocalDate, now: number): void;
+  setRemindersOn(on: boolean, now: number): void;
+}
+
+type PlanRow = Omit<Plan, 'slots' | 'remindersOn'> & { remindersOn: number };
+
+export const planQueries = ({ query }: Connection): PlanQueries => ({
+  get() {
+    const [row] = query<PlanRow>(
+      `SELECT prayer_type AS prayerType, duration_min AS minutes,
+         shield_duration_min AS shieldMinutes, strictness,
+         ambient_sound AS ambientSound, reminders_on AS remindersOn,
+         created_on AS createdOn
+       FROM plan`,
+    );
+    if (!row) {
+      return null;
+    }
+    const slots = query<Slot>(
+      `SELECT time_of_day AS time, duration_min AS minutes
+       FROM plan_slot ORDER BY order_index`,
+    );
+    return { ...row, remindersOn: row.remindersOn === 1, slots };
+  },
+
+  save(choices, today, now) {
+    query(
+      `INSERT INTO plan (id, prayer_type, times_per_day, duration_min,
+         shield_duration_min, strictness, ambient_sound, updated_at, created_on)
+       VALUES (1, ?1, ?2, ?3, ?4, ?5, ?6, ?7, ?8)
+       ON CONFLICT (id) DO UPDATE SET prayer_type = ?1, times_per_day = ?2,
+         duration_min = ?3, shield_duration_min = ?4, strictness = ?5,
+         ambient_sound = ?6, updated_at = ?7`,
+      [
+        choices.prayerType,
+        choices.slots.length,
+        choices.minutes,
+        choices.shieldMinutes,
+        choices.strictness,
+        choices.ambientSound,
+        toIso(now),
+        today,
+      ],
+    );
+    query('DELETE FROM plan_slot');
+    choices.slots.forEach((slot, index) =>
+      query(
+        `INSERT INTO plan_slot (plan_id, time_of_day, order_index, duration_min)
+         VALUES (1, ?, ?, ?)`,
+        [slot.time, index, slot.minutes],
+      ),
+    );
+  },
+
+  setRemindersOn(on, now) {
+    query('UPDATE plan SET reminders_on = ?, updated_at = ?', [
+      Number(on),
+      toIso(now),
+    ]);
+  },
+});
