@@ -1,0 +1,10 @@
+import type { Clock } from '../calendar/clock';
+
+export interface PhoneClock extends Clock {
+  is24Hour(): boolean;
+  /** Sets the one wake-up, which also fires in the background. Null clears it. */
+  wakeAt(instant: number | null): void;
+  onWake(handler: () => void): void;
+  /** The time or zone was set, the phone restarted, or the app was updated. */
+  onChange(handler: () => Promise<void>): void;
+}

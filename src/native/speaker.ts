@@ -1,0 +1,15 @@
+import type { AmbientSound } from '../plan/plan';
+
+export type LoopName = Exclude<AmbientSound, 'none'>;
+
+export interface Loop {
+  setVolume(volume: number): void;
+  stop(): void;
+}
+
+/** Plays the bundled sounds. Both methods reject if the file can't be played. */
+export interface Speaker {
+  /** Starts looping at volume 0. */
+  startLoop(name: LoopName): Promise<Loop>;
+  ringBell(): Promise<void>;
+}
