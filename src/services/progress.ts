@@ -1,0 +1,82 @@
+import { shiftDate, type LocalDate } from '../calendar/dates';
+import type { Plan } from '../plan/plan';
+import type { PrayerRecord } from '../prayer/prayer';
+import { levelsFrom, streakOn, type DayLevel } from '../progress/days';
+import { gridOf, gridStart, type HeatmapGrid } from '../progress/heatmap';
+import { completionRate, recentSpanStart } from '../progress/rates';
+import type { Core } from './core';
+import { repositoryOf } from './storageAccess';
+
+interface DayProgress {
+  completed: number;
+  target: number;
+}
+
+export interface HomeFigures extends DayProgress {
+  streak: number;
+  /** The last seven days, ending today. */
+  week: DayLevel[];
+}
+
+export interface HistoryFigures {
+  streak: number;
+  best: number;
+  prayers: number;
+  seconds: number;
+  recentRate: number | null;
+  lifetimeRate: number | null;
+  grid: HeatmapGrid;
+}
+
+export interface DayDetail extends DayProgress {
+  prayers: PrayerRecord[];
+}
+
+const progressOf = (plan: Plan, day?: DayProgress): DayProgress => ({
+  completed: day?.completed ?? 0,
+  target: day?.target ?? plan.slots.length,
+});
+
+export function readHome(
+  core: Core,
+  plan: Plan,
+  today: LocalDate,
+): HomeFigures {
+  const first = shiftDate(today, -6);
+  const days = repositoryOf(core).days.between(first, today);
+  return {
+    ...progressOf(
+      plan,
+      days.find(day => day.date === today),
+    ),
+    streak: streakOn(today, days),
+    week: levelsFrom(first, 7, days),
+  };
+}
+
+export function readHistory(
+  core: Core,
+  plan: Plan,
+  today: LocalDate,
+): HistoryFigures {
+  const { days } = repositoryOf(core);
+  const shown = days.between(gridStart(today), today);
+  const rateSince = (from: LocalDate): number | null =>
+    completionRate(from, today, days.sums(from, today), plan.slots.length);
+  return {
+    ...days.totals(),
+    streak: streakOn(today, shown),
+    best: days.bestRun(today),
+    recentRate: rateSince(recentSpanStart(today, plan.createdOn)),
+    lifetimeRate: rateSince(plan.createdOn),
+    grid: gridOf(today, plan.createdOn, shown),
+  };
+}
+
+export function readDay(core: Core, plan: Plan, date: LocalDate): DayDetail {
+  const { days, sessions } = repositoryOf(core);
+  return {
+    ...progressOf(plan, days.between(date, date)[0]),
+    prayers: sessions.on(date),
+  };
+}

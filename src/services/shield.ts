@@ -1,0 +1,122 @@
+import {
+  mayDismiss,
+  minutesLeft,
+  needsPrayer,
+  unlockFrom,
+  withoutExempt,
+} from '../shield/shieldRules';
+import type { Repository } from '../storage/repository';
+import { summon, type Core } from './core';
+import type { JournalPrompt, State } from './state';
+import { writeQuietly } from './storageAccess';
+
+export const loadShielded = (
+  core: Core,
+  repository: Repository,
+): Pick<State, 'shielded'> => ({
+  shielded: withoutExempt(
+    repository.shield.apps(),
+    core.watcher.exemptPackages(),
+  ),
+});
+
+/** Hands the tripwire what to watch for. Called after every change to it. */
+export function armShield(core: Core): void {
+  const { shielded, pass } = core.store.getState();
+  core.watcher.arm(shielded, pass);
+}
+
+/** Starts the apps' windows now, inside the caller's transaction. */
+export function grantUnlocks(
+  core: Core,
+  repository: Repository,
+  unlock: JournalPrompt['unlock'],
+): Partial<State> {
+  if (!unlock?.packages.length) {
+    return {};
+  }
+  const period = unlockFrom(core.clock.now(), unlock.strictness);
+  unlock.packages.forEach(name => repository.shield.grant(name, period));
+  return loadShielded(core, repository);
+}
+
+/**
+ * Mirrors the tripwire's waiting app, if the rules agree that it must wait.
+ * It reads state, not events, so the order in which events arrive is harmless.
+ */
+export function followTrip(core: Core): void {
+  const { shielded, pass, trip: shown } = core.store.getState();
+  const trip = core.watcher.pendingTrip();
+  const app = shielded.find(other => other.packageName === trip?.packageName);
+  if (trip && !(app && needsPrayer(app, pass, core.clock.now()))) {
+    core.store.setState({ trip: null });
+    armShield(core);
+    core.watcher.returnToApp(trip.packageName);
+    return;
+  }
+  if (
+    trip?.packageName !== shown?.packageName ||
+    trip?.timeUp !== shown?.timeUp
+  ) {
+    core.store.setState({ trip });
+    if (trip) {
+      summon(core);
+    }
+  }
+}
+
+export function followForeground(core: Core, packageName: string): void {
+  const { pass, prompt } = core.store.getState();
+  if (pass !== null && pass !== packageName) {
+    core.store.setState({ pass: null });
+    armShield(core);
+  }
+  // Once the window is in use, finishing the prompt must not start another.
+  if (prompt?.unlock?.packages.includes(packageName)) {
+    core.store.setState({ prompt: { ...prompt, unlock: null } });
+  }
+  followTrip(core);
+}
+
+/** "Not now": the app opens until the user leaves it. */
+export function passOnce(core: Core): void {
+  const { plan, trip } = core.store.getState();
+  if (plan && trip && mayDismiss(plan.strictness)) {
+    core.store.setState({ pass: trip.packageName, trip: null });
+    armShield(core);
+    core.watcher.returnToApp(trip.packageName);
+  }
+}
+
+export function closeShieldedApp(core: Core): void {
+  core.watcher.goHome();
+  core.store.setState({ trip: null });
+}
+
+/** Removes ended grants, so that no later change of the clock revives one. */
+export function dropEndedGrants(core: Core): void {
+  const now = core.clock.now();
+  const ended = core.store
+    .getState()
+    .shielded.filter(app => app.unlock && minutesLeft(app.unlock, now) === 0);
+  if (ended.length > 0) {
+    writeQuietly(core, repository => {
+      ended.forEach(app => repository.shield.revoke(app.packageName));
+      return loadShielded(core, repository);
+    });
+    armShield(core);
+  }
+}
+
+export function readServiceState({ store, watcher }: Core): void {
+  const idle = watcher.isSwitchedOn() ? 'stalled' : 'off';
+  store.setState({
+    service: watcher.isEnabled() ? 'running' : idle,
+    raiseRefused: watcher.wasRaiseRefused(),
+  });
+}
+
+export function dismissRaiseRefused(core: Core): void {
+  core.watcher.forgetRaiseRefused();
+  readServiceState(core);
+}
