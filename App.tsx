@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { StatusBar } from 'react-native';
+import { PaperProvider } from 'react-native-paper';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
+import { ErrorBoundary } from './src/components/ErrorBoundary';
+import { ToastHost } from './src/components/ToastHost';
+import { CoreContext, useSelect } from './src/context/coreContext';
+import { AppNavigator } from './src/navigation/AppNavigator';
+import { FaultScreen } from './src/screens/FaultScreen';
+import type { Core } from './src/services/core';
+import { paperTheme } from './src/theme/libraryThemes';
+
+function Content(): ReactElement {
+  const fault = useSelect(state => state.fault);
+  return fault ? <FaultScreen fault={fault} /> : <AppNavigator />;
+}
+
+export const App = ({ core }: { core: Core }): ReactElement => (
+  <CoreContext value={core}>
+    <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+      <PaperProvider theme={paperTheme}>
+        <StatusBar barStyle="light-content" />
+        <ErrorBoundary>
+          <Content />
+        </ErrorBoundary>
+        <ToastHost />
+      </PaperProvider>
+    </SafeAreaProvider>
+  </CoreContext>
+);

@@ -1,0 +1,28 @@
+import { AppRegistry } from 'react-native';
+import { App } from './App';
+import { name } from './app.json';
+import { deviceAppWindow } from './src/native/deviceAppWindow';
+import { deviceForegroundWatcher } from './src/native/deviceForegroundWatcher';
+import { devicePhoneClock } from './src/native/devicePhoneClock';
+import { deviceSpeaker } from './src/native/deviceSpeaker';
+import { createNotifeeEndBell } from './src/notifications/notifeeEndBell';
+import { listenToNotifee } from './src/notifications/notifeeEvents';
+import { createNotifeeReminders } from './src/notifications/notifeeReminders';
+import { launch } from './src/services/launch';
+import { openDeviceDatabase } from './src/storage/deviceDatabase';
+
+const notifeeEvents = listenToNotifee();
+
+const core = launch({
+  openDatabase: openDeviceDatabase,
+  clock: devicePhoneClock,
+  window: deviceAppWindow,
+  speaker: deviceSpeaker,
+  watcher: deviceForegroundWatcher,
+  reminders: createNotifeeReminders(notifeeEvents, devicePhoneClock),
+  bell: createNotifeeEndBell(notifeeEvents),
+});
+
+const Root = () => <App core={core} />;
+
+AppRegistry.registerComponent(name, () => Root);

@@ -1,0 +1,59 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { t } from '../i18n/translate';
+import { space } from '../theme/tokens';
+import { AppText } from './AppText';
+import { IconButton } from './IconButton';
+
+interface Props {
+  title?: string;
+  children?: ReactNode;
+}
+
+export const TitleHeader = ({ title, children }: Props): ReactElement => (
+  <View style={[styles.header, styles.titled]}>
+    <AppText variant="title">{title}</AppText>
+    {children}
+  </View>
+);
+
+/** Its button does what Android's Back does. Without a title it is Close. */
+export function BackHeader({ title, children }: Props): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <View style={[styles.header, styles.withButton]}>
+      <IconButton
+        icon={title ? 'back' : 'close'}
+        label={t(title ? 'common.back' : 'common.close')}
+        onPress={() => navigation.goBack()}
+      />
+      {title && (
+        <AppText variant="heading" style={styles.heading}>
+          {title}
+        </AppText>
+      )}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+  },
+  titled: {
+    flexWrap: 'wrap',
+    columnGap: space.md,
+    padding: space.lg,
+    paddingTop: space.xl,
+  },
+  withButton: {
+    paddingHorizontal: space.xs,
+    paddingTop: space.lg,
+    paddingBottom: space.sm,
+  },
+  heading: { flex: 1 },
+});

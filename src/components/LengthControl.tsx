@@ -1,0 +1,67 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { t } from '../i18n/translate';
+import { MAX_MINUTES } from '../plan/plan';
+import { readMinutes } from '../plan/typedNumbers';
+import { space } from '../theme/tokens';
+import { Problem } from './AppText';
+import { Chip, ChipRow } from './Chip';
+import { Stepper } from './Stepper';
+
+const PRESETS = [1, 3, 5, 10, 15, 20, 30, 45, 60];
+
+interface Props {
+  /** As typed; `readMinutes` gives its value. */
+  text: string;
+  onChange(text: string): void;
+  least?: number;
+  caption?: string;
+  large?: boolean;
+  testID?: string;
+}
+
+/** The one way to choose a prayer's length. */
+export function LengthControl({
+  text,
+  onChange,
+  least = 1,
+  caption,
+  large,
+  testID = 'duration',
+}: Props): ReactElement {
+  const minutes = readMinutes(text);
+  return (
+    <View style={styles.control}>
+      <Stepper
+        testID={testID}
+        labels={{
+          field: t('length.field'),
+          less: t('length.less'),
+          more: t('length.more'),
+        }}
+        caption={caption ?? t('length.unit', { count: minutes ?? 0 })}
+        text={text}
+        value={minutes}
+        least={least}
+        most={MAX_MINUTES}
+        large={large}
+        onChange={onChange}
+      />
+      {minutes === null && <Problem centered>{t('length.invalid')}</Problem>}
+      <ChipRow label={t('plan.duration')} centered>
+        {PRESETS.map(preset => (
+          <Chip
+            key={preset}
+            text={String(preset)}
+            label={t('length.preset', { count: preset })}
+            selected={preset === minutes}
+            disabled={preset < least}
+            onPress={() => onChange(String(preset))}
+          />
+        ))}
+      </ChipRow>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ control: { gap: space.lg } });

@@ -1,0 +1,105 @@
+import type { ReactElement, ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  ScrollView,
+  StyleSheet,
+  View,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useTabBarSpace } from '../context/tabBarSpace';
+import { colors, size, space } from '../theme/tokens';
+
+interface FrameProps {
+  header?: ReactNode;
+  /** Stays in view, above the keyboard. */
+  footer?: ReactNode;
+  children: ReactNode;
+}
+
+/** Keeps a screen clear of the system bars and the keyboard. */
+export function Frame({ header, footer, children }: FrameProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  return (
+    <KeyboardAvoidingView
+      behavior="padding"
+      // The keyboard covers the bottom inset, which the footer already leaves.
+      keyboardVerticalOffset={footer ? -insets.bottom : 0}
+      style={[
+        styles.frame,
+        {
+          paddingTop: insets.top,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        },
+      ]}
+    >
+      <View style={styles.column}>
+        {header}
+        {children}
+        {footer && (
+          <View
+            style={[styles.footer, { paddingBottom: insets.bottom + space.lg }]}
+          >
+            {footer}
+          </View>
+        )}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+type Edge = 'tabBar' | 'footer' | 'screen';
+
+/** Padding for scrolling content, by what lies below it. */
+export function useContentStyle(edge: Edge): StyleProp<ViewStyle> {
+  const below = {
+    tabBar: useTabBarSpace().clearance,
+    screen: useSafeAreaInsets().bottom + space.lg,
+    footer: space.sm,
+  };
+  return [styles.content, { paddingBottom: below[edge] }];
+}
+
+interface ScreenProps extends FrameProps {
+  inTabs?: boolean;
+  centered?: boolean;
+}
+
+export function Screen({
+  inTabs,
+  centered,
+  children,
+  ...frame
+}: ScreenProps): ReactElement {
+  const edge = frame.footer ? 'footer' : 'screen';
+  return (
+    <Frame {...frame}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[
+          useContentStyle(inTabs ? 'tabBar' : edge),
+          styles.spaced,
+          centered && styles.centered,
+        ]}
+      >
+        {children}
+      </ScrollView>
+    </Frame>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { flex: 1, backgroundColor: colors.background },
+  column: {
+    flex: 1,
+    width: '100%',
+    maxWidth: size.column,
+    alignSelf: 'center',
+  },
+  content: { flexGrow: 1, paddingHorizontal: space.lg },
+  spaced: { gap: space.md },
+  centered: { justifyContent: 'center' },
+  footer: { paddingHorizontal: space.lg, paddingTop: space.sm, gap: space.sm },
+});

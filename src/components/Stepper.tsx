@@ -1,0 +1,85 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { size, space } from '../theme/tokens';
+import { growthLimit, typeScale } from '../theme/typography';
+import { AppText } from './AppText';
+import { RepeatButton } from './RepeatButton';
+import { BareInput } from './TextField';
+
+interface Props {
+  testID: string;
+  labels: { field: string; less: string; more: string };
+  caption: string;
+  text: string;
+  /** What the text reads as; null if it is not a number in range. */
+  value: number | null;
+  least: number;
+  most: number;
+  large?: boolean;
+  onChange(text: string): void;
+}
+
+const ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
+
+/** A figure that can be typed, between minus and plus. */
+export function Stepper(props: Props): ReactElement {
+  const { labels, value, least, most, onChange } = props;
+  const variant = props.large ? 'clock' : 'figure';
+  const step = (by: number): void =>
+    onChange(
+      String(Math.min(Math.max(value === null ? 0 : value + by, least), most)),
+    );
+
+  return (
+    <View>
+      <View style={[styles.row, props.large && styles.narrow]}>
+        <RepeatButton
+          icon="minus"
+          label={labels.less}
+          disabled={value !== null && value <= least}
+          onStep={() => step(-1)}
+        />
+        <BareInput
+          testID={props.testID}
+          label={labels.field}
+          value={props.text}
+          onChangeText={onChange}
+          inputMode="numeric"
+          returnKeyType="done"
+          selectTextOnFocus
+          maxFontSizeMultiplier={growthLimit[variant]}
+          style={[typeScale[variant], styles.figure]}
+        />
+        <RepeatButton
+          icon="plus"
+          label={labels.more}
+          disabled={value !== null && value >= most}
+          onStep={() => step(1)}
+        />
+      </View>
+      <View
+        accessible
+        accessibilityRole="adjustable"
+        aria-label={props.caption}
+        aria-valuemin={least}
+        aria-valuemax={most}
+        aria-valuenow={value ?? least}
+        aria-valuetext={props.text}
+        accessibilityActions={ACTIONS}
+        onAccessibilityAction={({ nativeEvent }) =>
+          step(nativeEvent.actionName === 'increment' ? 1 : -1)
+        }
+      >
+        <AppText variant="small" tone="muted" centered>
+          {props.caption}
+        </AppText>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  narrow: { width: '100%', maxWidth: 260, alignSelf: 'center' },
+  figure: { flex: 1, minWidth: 0, minHeight: size.touch, textAlign: 'center' },
+});

@@ -1,0 +1,28 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Snackbar } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useCore, useSelect } from '../context/coreContext';
+import { t } from '../i18n/translate';
+import { dismissToast } from '../services/core';
+
+/** At the top, where the keyboard can't hide it, and letting touches through. */
+export function ToastHost(): ReactElement | null {
+  const core = useCore();
+  const toast = useSelect(state => state.toast);
+  const { top } = useSafeAreaInsets();
+  return (
+    toast && (
+      <Snackbar
+        visible
+        onDismiss={() => dismissToast(core)}
+        wrapperStyle={[styles.wrapper, { top }]}
+        pointerEvents="none"
+      >
+        {t(`toast.${toast.message}`)}
+      </Snackbar>
+    )
+  );
+}
+
+const styles = StyleSheet.create({ wrapper: { bottom: 'auto' } });

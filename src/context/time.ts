@@ -1,0 +1,49 @@
+import { useEffect, useReducer } from 'react';
+import { MINUTE_MS } from '../calendar/clock';
+import { localDateAt, type LocalDate } from '../calendar/dates';
+import { clockTimeAt, type ClockTime } from '../calendar/times';
+import { timeLabel } from '../i18n/format';
+import { minutesLeft, type UnlockPeriod } from '../shield/shieldRules';
+import { useCore, useSelect } from './coreContext';
+
+/**
+ * The time, renewed on each boundary that lies a whole number of steps from
+ * `anchor`, and whenever the clock may have jumped. A null anchor holds still.
+ */
+export function useNow(stepMs: number, anchor: number | null = 0): number {
+  const { clock } = useCore();
+  const revision = useSelect(state => state.revision);
+  const [ticks, tick] = useReducer((count: number) => count + 1, 0);
+  const now = clock.now();
+
+  useEffect(() => {
+    if (anchor === null) {
+      return undefined;
+    }
+    const past = (((now - anchor) % stepMs) + stepMs) % stepMs;
+    const sinceRender = Math.max(0, clock.now() - now);
+    const timeout = setTimeout(tick, stepMs - past - sinceRender);
+    return () => clearTimeout(timeout);
+  }, [anchor, clock, now, revision, stepMs, ticks]);
+
+  return now;
+}
+
+export function useToday(): LocalDate {
+  const { clock } = useCore();
+  return localDateAt(useNow(MINUTE_MS), clock.zone);
+}
+
+/** Writes a time of day, or an instant's, in the phone's style. */
+export function useTimeLabel(): (time: ClockTime | number) => string {
+  const { clock } = useCore();
+  const is24Hour = useSelect(state => state.is24Hour);
+  return time =>
+    timeLabel(
+      typeof time === 'number' ? clockTimeAt(time, clock.zone) : time,
+      is24Hour,
+    );
+}
+
+export const useMinutesLeft = (unlock: UnlockPeriod | null): number =>
+  minutesLeft(unlock, useNow(MINUTE_MS, unlock?.until ?? null));

@@ -1,0 +1,21 @@
+import { useMemo, useReducer } from 'react';
+import type { Core } from '../services/core';
+import { orFailure } from '../services/storageAccess';
+import { useCore, useSelect } from './coreContext';
+
+export interface Read<Value> {
+  /** Undefined if the read failed. */
+  value: Value | undefined;
+  retry(): void;
+}
+
+/** Reads from storage, and again after each write. `read` must be memoised. */
+export function useRead<Value>(read: (core: Core) => Value): Read<Value> {
+  const core = useCore();
+  const revision = useSelect(state => state.revision);
+  const [attempt, retry] = useReducer((count: number) => count + 1, 0);
+  return useMemo(
+    () => ({ value: orFailure(() => read(core)), retry, revision, attempt }),
+    [attempt, core, read, revision],
+  );
+}

@@ -1,0 +1,20 @@
+import { useMemo } from 'react';
+import { stillInstalled } from '../shield/appList';
+import type { ShieldedApp } from '../shield/shieldRules';
+import { useSelect } from './coreContext';
+
+/** The shielded apps that are on the phone. */
+export function useShieldedApps(): ShieldedApp[] {
+  const shielded = useSelect(state => state.shielded);
+  const installed = useSelect(state => state.installed);
+  return useMemo(
+    () => stillInstalled(shielded, installed),
+    [installed, shielded],
+  );
+}
+
+/** The shielded app that is waiting behind this one. */
+export const useWaitingApp = (): ShieldedApp | undefined =>
+  useSelect(({ shielded, trip }) =>
+    shielded.find(app => app.packageName === trip?.packageName),
+  );

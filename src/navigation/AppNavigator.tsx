@@ -1,0 +1,108 @@
+import {
+  CommonActions,
+  createNavigationContainerRef,
+  NavigationContainer,
+} from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { useCallback, useEffect, useState, type ReactElement } from 'react';
+import { Keyboard } from 'react-native';
+import { useCore, useSelect } from '../context/coreContext';
+import { AboutScreen } from '../screens/AboutScreen';
+import { EditEntryScreen } from '../screens/EditEntryScreen';
+import { EntryScreen } from '../screens/EntryScreen';
+import { EraseScreen } from '../screens/EraseScreen';
+import { InterstitialScreen } from '../screens/InterstitialScreen';
+import { JournalPromptScreen } from '../screens/JournalPromptScreen';
+import { PlanScreen } from '../screens/PlanScreen';
+import { ReminderStepScreen } from '../screens/ReminderStepScreen';
+import type { StackRoutes } from '../screens/routes';
+import { ShieldedAppsScreen } from '../screens/ShieldedAppsScreen';
+import { ShieldStepScreen } from '../screens/ShieldStepScreen';
+import { TimerScreen } from '../screens/TimerScreen';
+import { WelcomeScreen } from '../screens/WelcomeScreen';
+import { focusOf } from '../services/state';
+import { navigationTheme } from '../theme/libraryThemes';
+import { startingRoutes, withFocus } from './focusRoutes';
+import { Tabs } from './Tabs';
+
+const Stack = createNativeStackNavigator<StackRoutes>();
+
+export const navigationRef = createNavigationContainerRef<StackRoutes>();
+
+export function AppNavigator(): ReactElement {
+  const { store } = useCore();
+  const onboarded = useSelect(state => state.preferences.onboardingDone);
+  const [initialState] = useState(() => ({
+    routes: withFocus(startingRoutes(store.getState()), store.getState()),
+  }));
+
+  const showFocus = useCallback(() => {
+    const stack = navigationRef.isReady() && navigationRef.getRootState();
+    if (!stack) {
+      return;
+    }
+    const routes = withFocus(stack.routes, store.getState());
+    if (routes.at(-1) !== stack.routes.at(-1)) {
+      Keyboard.dismiss();
+      navigationRef.dispatch(
+        CommonActions.reset({ routes, index: routes.length - 1 }),
+      );
+    }
+  }, [store]);
+
+  useEffect(
+    () =>
+      store.subscribe((state, before) => {
+        if (
+          focusOf(state) !== focusOf(before) ||
+          state.summons !== before.summons
+        ) {
+          showFocus();
+        }
+      }),
+    [showFocus, store],
+  );
+
+  return (
+    <NavigationContainer
+      ref={navigationRef}
+      theme={navigationTheme}
+      initialState={initialState}
+      onReady={showFocus}
+      documentTitle={{ enabled: false }}
+    >
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        {onboarded ? (
+          <>
+            <Stack.Screen
+              name="Tabs"
+              component={Tabs}
+              options={{ animation: 'none' }}
+            />
+            <Stack.Screen name="Entry" component={EntryScreen} />
+            <Stack.Screen name="EditEntry" component={EditEntryScreen} />
+            <Stack.Screen name="About" component={AboutScreen} />
+            <Stack.Screen name="Erase" component={EraseScreen} />
+          </>
+        ) : (
+          <>
+            <Stack.Screen name="Welcome" component={WelcomeScreen} />
+            <Stack.Screen name="ReminderStep" component={ReminderStepScreen} />
+            <Stack.Screen name="ShieldStep" component={ShieldStepScreen} />
+          </>
+        )}
+        {/* The key closes these when onboarding ends or starts again. */}
+        <Stack.Group navigationKey={String(onboarded)}>
+          <Stack.Screen name="Plan" component={PlanScreen} />
+          <Stack.Screen name="ShieldedApps" component={ShieldedAppsScreen} />
+        </Stack.Group>
+        {/* No animation, so that nothing beneath the shield is glimpsed. */}
+        <Stack.Group screenOptions={{ animation: 'none' }}>
+          <Stack.Screen name="Timer" component={TimerScreen} />
+          <Stack.Screen name="Interstitial" component={InterstitialScreen} />
+          <Stack.Screen name="JournalPrompt" component={JournalPromptScreen} />
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

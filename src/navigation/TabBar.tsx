@@ -1,0 +1,86 @@
+import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
+import { useEffect, useState, type ReactElement } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { AppText } from '../components/AppText';
+import { cardStyles } from '../components/Card';
+import { Icon } from '../components/Icon';
+import { Tappable } from '../components/Tappable';
+import { useTabBarSpace } from '../context/tabBarSpace';
+import { t } from '../i18n/translate';
+import type { TabRoutes } from '../screens/routes';
+import type { IconName } from '../theme/iconPaths';
+import { size, tabBar } from '../theme/tokens';
+
+const ICONS: Record<keyof TabRoutes, IconName> = {
+  Home: 'home',
+  History: 'history',
+  Journal: 'journal',
+  Settings: 'settings',
+};
+
+function useKeyboardShown(): boolean {
+  const [shown, setShown] = useState(false);
+  useEffect(() => {
+    const listeners = [
+      Keyboard.addListener('keyboardDidShow', () => setShown(true)),
+      Keyboard.addListener('keyboardDidHide', () => setShown(false)),
+    ];
+    return () => listeners.forEach(listener => listener.remove());
+  }, []);
+  return shown;
+}
+
+/** A floating pill. */
+export function TabBar({
+  state,
+  navigation,
+}: BottomTabBarProps): ReactElement | null {
+  const { bottom } = useTabBarSpace();
+  if (useKeyboardShown()) {
+    return null;
+  }
+  return (
+    <View style={[styles.float, { bottom }]}>
+      <View role="tablist" style={[cardStyles.card, styles.pill]}>
+        {state.routes.map((route, index) => {
+          const name = route.name as keyof TabRoutes;
+          const selected = index === state.index;
+          const tone = selected ? 'accent' : 'muted';
+          return (
+            <Tappable
+              key={route.key}
+              role="tab"
+              aria-selected={selected}
+              label={t(`tabs.${name}`)}
+              onPress={() => navigation.navigate(name)}
+              style={styles.tab}
+            >
+              <Icon name={ICONS[name]} tone={tone} />
+              <AppText variant="tab" tone={tone} numberOfLines={1}>
+                {t(`tabs.${name}`)}
+              </AppText>
+            </Tappable>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  float: {
+    position: 'absolute',
+    left: tabBar.inset,
+    right: tabBar.inset,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  pill: {
+    flexDirection: 'row',
+    width: '100%',
+    maxWidth: size.column - 2 * tabBar.inset,
+    height: tabBar.height,
+    borderRadius: tabBar.radius,
+  },
+  tab: { flex: 1, alignItems: 'center', gap: 2 },
+});

@@ -1,0 +1,30 @@
+import {
+  createBottomTabNavigator,
+  type BottomTabBarProps,
+} from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
+import { HistoryScreen } from '../screens/HistoryScreen';
+import { HomeScreen } from '../screens/HomeScreen';
+import { JournalScreen } from '../screens/JournalScreen';
+import type { TabRoutes } from '../screens/routes';
+import { SettingsScreen } from '../screens/SettingsScreen';
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator<TabRoutes>();
+
+const drawBar = (props: BottomTabBarProps): ReactElement => (
+  <TabBar {...props} />
+);
+
+export const Tabs = (): ReactElement => (
+  <Tab.Navigator
+    tabBar={drawBar}
+    detachInactiveScreens
+    screenOptions={{ headerShown: false }}
+  >
+    <Tab.Screen name="Home" component={HomeScreen} />
+    <Tab.Screen name="History" component={HistoryScreen} />
+    <Tab.Screen name="Journal" component={JournalScreen} />
+    <Tab.Screen name="Settings" component={SettingsScreen} />
+  </Tab.Navigator>
+);

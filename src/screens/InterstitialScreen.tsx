@@ -1,0 +1,79 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { ActionButton } from '../components/ActionButton';
+import { AppIcon } from '../components/AppIcon';
+import { AppText } from '../components/AppText';
+import { Screen } from '../components/Screen';
+import { useCore, useSelect } from '../context/coreContext';
+import { useBackGuard } from '../context/useBackGuard';
+import { useWaitingApp } from '../context/useShieldedApps';
+import { minutesLabel } from '../i18n/format';
+import { t } from '../i18n/translate';
+import { shieldLength } from '../plan/schedule';
+import { startShieldPrayer } from '../services/prayer';
+import { closeShieldedApp, passOnce } from '../services/shield';
+import { mayDismiss, UNLOCK_MINUTES } from '../shield/shieldRules';
+import { size, space } from '../theme/tokens';
+import { withPlan, type PlanProps } from './withPlan';
+
+export const InterstitialScreen = withPlan(function Interstitial({
+  plan,
+}: PlanProps): ReactElement | null {
+  const core = useCore();
+  const app = useWaitingApp();
+  const timeUp = useSelect(state => state.trip?.timeUp);
+  useBackGuard(true, () => closeShieldedApp(core));
+  if (!app) {
+    return null;
+  }
+  return (
+    <Screen
+      centered
+      footer={
+        <>
+          <ActionButton
+            label={t('common.start')}
+            onPress={() => startShieldPrayer(core)}
+          />
+          {mayDismiss(plan.strictness) && (
+            <ActionButton
+              kind="outlined"
+              label={t('shield.notNow')}
+              onPress={() => passOnce(core)}
+            />
+          )}
+          <ActionButton
+            kind="quiet"
+            label={t('shield.closeApp', { app: app.label })}
+            onPress={() => closeShieldedApp(core)}
+          />
+        </>
+      }
+    >
+      <View style={styles.app}>
+        <AppIcon app={app} size={size.heroIcon} />
+        <AppText variant="small" tone="muted" centered>
+          {app.label}
+        </AppText>
+      </View>
+      <AppText variant="title" centered>
+        {t('shield.pause')}
+      </AppText>
+      {timeUp && (
+        <AppText centered>{t('shield.timeUp', { app: app.label })}</AppText>
+      )}
+      <AppText tone="muted" centered style={styles.offer}>
+        {t('shield.offer', {
+          app: app.label,
+          length: minutesLabel(shieldLength(plan)),
+          window: UNLOCK_MINUTES[plan.strictness],
+        })}
+      </AppText>
+    </Screen>
+  );
+});
+
+const styles = StyleSheet.create({
+  app: { alignItems: 'center', gap: space.md, marginVertical: space.lg },
+  offer: { paddingHorizontal: space.xxl },
+});

@@ -1,0 +1,127 @@
+import { useState, type ReactElement } from 'react';
+import { ActionButton } from '../components/ActionButton';
+import { AppText, Hint } from '../components/AppText';
+import { Card, RowCard, Section } from '../components/Card';
+import { Choices } from '../components/Choices';
+import { Question } from '../components/Dialog';
+import { BackHeader } from '../components/Header';
+import { LengthControl } from '../components/LengthControl';
+import { Screen } from '../components/Screen';
+import { useCore, useSelect } from '../context/coreContext';
+import { useBackGuard } from '../context/useBackGuard';
+import { t } from '../i18n/translate';
+import {
+  AMBIENT_SOUNDS,
+  FIRST_CHOICES,
+  PRAYER_TYPES,
+  STRICTNESS_LEVELS,
+} from '../plan/plan';
+import { checkForm, formOf, type PlanForm } from '../plan/planForm';
+import { savePlan } from '../services/plan';
+import { UNLOCK_MINUTES } from '../shield/shieldRules';
+import { OwnLengthRow } from './plan/OwnLengthRow';
+import { PlanProblemText } from './plan/PlanProblemText';
+import { TimesSection } from './plan/TimesSection';
+import type { ScreenProps } from './routes';
+
+export function PlanScreen({ navigation }: ScreenProps<'Plan'>): ReactElement {
+  const core = useCore();
+  const saved = useSelect(state => state.plan) ?? FIRST_CHOICES;
+  const onboarded = useSelect(state => state.preferences.onboardingDone);
+  const [form, setForm] = useState(() => formOf(saved));
+  const [triedSaving, setTriedSaving] = useState(false);
+  const [asking, setAsking] = useState(false);
+
+  const { choices, problem } = checkForm(form);
+  const unchanged =
+    choices &&
+    JSON.stringify(formOf(choices)) === JSON.stringify(formOf(saved));
+  useBackGuard(!unchanged, () => setAsking(true));
+
+  const change = (part: Partial<PlanForm>): void =>
+    setForm({ ...form, ...part });
+
+  function save(): void {
+    setTriedSaving(true);
+    if (choices && navigation.isFocused() && savePlan(core, choices)) {
+      if (onboarded) {
+        navigation.pop();
+      } else {
+        navigation.navigate('ReminderStep');
+      }
+    }
+  }
+
+  return (
+    <Screen
+      header={<BackHeader title={t('plan.title')} />}
+      footer={
+        <>
+          {triedSaving && problem && <PlanProblemText problem={problem} />}
+          <ActionButton label={t('common.save')} onPress={save} />
+        </>
+      }
+    >
+      <Choices
+        title={t('plan.prayerType')}
+        options={PRAYER_TYPES}
+        value={form.prayerType}
+        nameOf={type => t(`prayerType.${type}`)}
+        onChange={prayerType => change({ prayerType })}
+      />
+      <Section title={t('plan.duration')}>
+        <Card>
+          <LengthControl
+            text={form.minutes}
+            onChange={minutes => change({ minutes })}
+          />
+        </Card>
+      </Section>
+      <TimesSection form={form} onChange={setForm} />
+      <Choices
+        title={t('plan.strictness')}
+        options={STRICTNESS_LEVELS}
+        value={form.strictness}
+        nameOf={level => t(`strictness.${level}`)}
+        onChange={strictness => change({ strictness })}
+      >
+        <Hint>
+          {t(`plan.strictnessHint.${form.strictness}`, {
+            minutes: UNLOCK_MINUTES[form.strictness],
+          })}
+        </Hint>
+      </Choices>
+      <Choices
+        title={t('plan.sound')}
+        options={AMBIENT_SOUNDS}
+        value={form.ambientSound}
+        nameOf={sound => t(`sound.${sound}`)}
+        onChange={ambientSound => change({ ambientSound })}
+      />
+      <Section title={t('plan.shield')}>
+        <RowCard>
+          <OwnLengthRow
+            testID="shield-duration"
+            labelOf={length => t('plan.shieldLength', { length })}
+            text={form.shieldMinutes}
+            planText={form.minutes}
+            onChange={shieldMinutes => change({ shieldMinutes })}
+            inset
+          >
+            <AppText>{t('plan.shieldPrayer')}</AppText>
+          </OwnLengthRow>
+        </RowCard>
+      </Section>
+      {asking && (
+        <Question
+          title={t('plan.discardTitle')}
+          body={t('plan.discardBody')}
+          confirm={t('common.discard')}
+          cancel={t('common.keepEditing')}
+          onConfirm={() => navigation.isFocused() && navigation.pop()}
+          onCancel={() => setAsking(false)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,77 @@
+import { useEffect, useMemo, useState, type ReactElement } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { ActionButton } from '../components/ActionButton';
+import { BackHeader } from '../components/Header';
+import { Message } from '../components/Message';
+import { Frame, useContentStyle } from '../components/Screen';
+import { SearchField } from '../components/TextField';
+import { useCore, useSelect } from '../context/coreContext';
+import { t } from '../i18n/translate';
+import { listInstalledApps } from '../services/shieldedApps';
+import { appListRows, sortedByLabel } from '../shield/appList';
+import { space } from '../theme/tokens';
+import { AppRow } from './shieldedApps/AppRow';
+import { ServiceCard } from './shieldedApps/ServiceCard';
+import { withPlan, type PlanProps } from './withPlan';
+
+function NoRows({ search }: { search: string }): ReactElement {
+  const core = useCore();
+  const listed = useSelect(state => state.installed !== null);
+  if (useSelect(state => state.listingFailed)) {
+    return (
+      <Message title={t('shield.listFailed')}>
+        <ActionButton
+          kind="outlined"
+          label={t('common.retry')}
+          onPress={() => listInstalledApps(core)}
+        />
+      </Message>
+    );
+  }
+  const text = search.trim();
+  const none = text ? t('shield.noMatch', { text }) : t('shield.noApps');
+  return <Message title={listed ? none : t('shield.loading')} />;
+}
+
+export const ShieldedAppsScreen = withPlan(function ShieldedApps({
+  plan,
+}: PlanProps): ReactElement {
+  const core = useCore();
+  const installed = useSelect(state => state.installed);
+  const shielded = useSelect(state => state.shielded);
+  const [search, setSearch] = useState('');
+  const sorted = useMemo(() => sortedByLabel(installed ?? []), [installed]);
+
+  useEffect(() => {
+    void listInstalledApps(core);
+  }, [core]);
+
+  return (
+    <Frame header={<BackHeader title={t('shield.title')} />}>
+      <FlatList
+        data={appListRows(sorted, shielded, search)}
+        keyExtractor={row => row.app.packageName}
+        renderItem={({ item }) => <AppRow {...item} />}
+        ListHeaderComponent={
+          <View style={styles.top}>
+            <ServiceCard plan={plan} />
+            <SearchField
+              label={t('shield.search')}
+              value={search}
+              onChangeText={setSearch}
+            />
+          </View>
+        }
+        ListEmptyComponent={<NoRows search={search} />}
+        // A row loads its icon when it is drawn, so few are drawn ahead.
+        initialNumToRender={12}
+        windowSize={3}
+        removeClippedSubviews={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={useContentStyle('screen')}
+      />
+    </Frame>
+  );
+});
+
+const styles = StyleSheet.create({ top: { gap: space.md } });

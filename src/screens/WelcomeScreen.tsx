@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { Hint } from '../components/AppText';
+import { Card } from '../components/Card';
+import { Icon } from '../components/Icon';
+import { Step } from '../components/Step';
+import { t } from '../i18n/translate';
+import { StyleSheet } from 'react-native';
+import { space } from '../theme/tokens';
+import type { ScreenProps } from './routes';
+
+export const WelcomeScreen = ({
+  navigation,
+}: ScreenProps<'Welcome'>): ReactElement => (
+  <Step
+    icon="candle"
+    title={t('onboarding.welcomeTitle')}
+    body={t('onboarding.welcome')}
+    action={{
+      label: t('onboarding.getStarted'),
+      onPress: () => navigation.navigate('Plan'),
+    }}
+  >
+    <Card style={styles.note}>
+      <Icon name="lock" tone="accent" />
+      <Hint style={styles.text}>{t('onboarding.privacy')}</Hint>
+    </Card>
+  </Step>
+);
+
+const styles = StyleSheet.create({
+  note: { flexDirection: 'row', alignItems: 'center', marginTop: space.md },
+  text: { flex: 1 },
+});

@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { AppText, Hint } from '../../components/AppText';
+import { Card } from '../../components/Card';
+import { percentLabel, spentLabel } from '../../i18n/format';
+import { t } from '../../i18n/translate';
+import type { HistoryFigures } from '../../services/progress';
+import { space } from '../../theme/tokens';
+
+export function StatsCard({
+  figures,
+}: {
+  figures: HistoryFigures;
+}): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const stats = [
+    ['stat-current', figures.streak, t('history.current')],
+    ['stat-best', figures.best, t('history.best')],
+    ['stat-total', figures.prayers, t('history.total')],
+    ['stat-rate-30', percentLabel(figures.recentRate), t('history.recentRate')],
+    [
+      'stat-rate-all',
+      percentLabel(figures.lifetimeRate),
+      t('history.lifetimeRate'),
+    ],
+    ['stat-time', spentLabel(figures.seconds), t('history.time')],
+  ] as const;
+  return (
+    <Card style={styles.card}>
+      {stats.map(([testID, value, name]) => (
+        <View
+          key={testID}
+          accessible
+          style={fontScale > 1.3 ? styles.half : styles.third}
+        >
+          <AppText variant="stat" testID={testID}>
+            {value}
+          </AppText>
+          <Hint>{name}</Hint>
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    gap: 0,
+    rowGap: space.lg,
+    paddingRight: space.xs,
+  },
+  third: { width: '33.3%', gap: space.xs },
+  half: { width: '50%' },
+});

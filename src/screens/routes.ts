@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import type {
+  NativeStackNavigationProp,
+  NativeStackScreenProps,
+} from '@react-navigation/native-stack';
+
+export type TabRoutes = Record<
+  'Home' | 'History' | 'Journal' | 'Settings',
+  undefined
+>;
+
+export type StackRoutes = {
+  Welcome: undefined;
+  ReminderStep: undefined;
+  ShieldStep: undefined;
+  Tabs: undefined;
+  Plan: undefined;
+  ShieldedApps: undefined;
+  Entry: { id: number };
+  EditEntry: { id: number };
+  About: undefined;
+  Erase: undefined;
+  Timer: undefined;
+  Interstitial: undefined;
+  JournalPrompt: undefined;
+};
+
+export type ScreenProps<Name extends keyof StackRoutes> =
+  NativeStackScreenProps<StackRoutes, Name>;
+
+export const useStack = (): NativeStackNavigationProp<StackRoutes> =>
+  useNavigation<NativeStackNavigationProp<StackRoutes>>();
