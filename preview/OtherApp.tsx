@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import {
+  LAUNCHER_PACKAGE,
+  OWN_PACKAGE,
+  SETTINGS_PACKAGE,
+} from '../src/native/standIns/fakeForegroundWatcher';
+import { usePhoneStatus } from './phoneSettings';
+import { SAMPLE_APPS } from './simulatedPhone';
+import { SystemSwitches } from './SystemSwitches';
+
+const Launcher = (): ReactElement => (
+  <div className="launcher">
+    {SAMPLE_APPS.map(({ packageName, label }) => (
+      <button
+        key={packageName}
+        onClick={() => window.phone.openApp(packageName)}
+      >
+        <span aria-hidden>{label[0]}</span>
+        {label}
+      </button>
+    ))}
+  </div>
+);
+
+/** Covers the app while anything else is in front on the simulated phone. */
+export function OtherApp(): ReactElement | null {
+  usePhoneStatus();
+  const front = window.phone.front();
+  if (front === OWN_PACKAGE) {
+    return null;
+  }
+  const app = SAMPLE_APPS.find(({ packageName }) => packageName === front);
+  return (
+    <section className="other-app" aria-label="Simulated screen">
+      <p>Simulated screen</p>
+      {front === LAUNCHER_PACKAGE ? (
+        <Launcher />
+      ) : (
+        <h2>{app?.label ?? front}</h2>
+      )}
+      {front === SETTINGS_PACKAGE && (
+        <>
+          <SystemSwitches />
+          <button onClick={() => window.phone.openApp(OWN_PACKAGE)}>
+            Return to Prayer Routine
+          </button>
+        </>
+      )}
+    </section>
+  );
+}

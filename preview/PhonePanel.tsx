@@ -1,0 +1,69 @@
+import type { ReactElement } from 'react';
+import { minutesLabel } from '../src/i18n/format';
+import { usePhoneSettings, usePhoneStatus } from './phoneSettings';
+import type { SimulatedPhone } from './simulatedPhone';
+import { SystemSwitches, Toggle } from './SystemSwitches';
+
+const SKIPS = [
+  ['a minute', 1],
+  ['ten minutes', 10],
+  ['an hour', 60],
+  ['a day', 24 * 60],
+] as const;
+
+export function PhonePanel({
+  simulated,
+}: {
+  simulated: SimulatedPhone;
+}): ReactElement {
+  const { failingWrites, kept } = usePhoneStatus();
+  const ahead = usePhoneSettings(settings => settings.clockAheadMs) / 60_000;
+  const { phone } = window;
+  return (
+    <aside aria-label="Simulated phone">
+      <h2>Simulated phone</h2>
+      <p>These controls stand in for Android. They are not part of the app.</p>
+      {!kept && (
+        <p role="alert">
+          This browser refused to store your latest changes. They will be lost
+          when this tab goes.
+        </p>
+      )}
+      <div className="keys">
+        <button onClick={phone.pressBack}>◁ key</button>
+        <button onClick={phone.pressHome}>Home key</button>
+      </div>
+      <SystemSwitches />
+      <Toggle
+        label="Full disk"
+        on={failingWrites}
+        onChange={phone.failWrites}
+      />
+      <h3>Move the clock on by</h3>
+      <div className="keys">
+        {SKIPS.map(([label, minutes]) => (
+          <button key={label} onClick={() => phone.skipAhead(minutes)}>
+            {label}
+          </button>
+        ))}
+        {ahead > 0 && (
+          <button onClick={() => phone.skipAhead(-ahead)}>
+            Undo {minutesLabel(ahead)}
+          </button>
+        )}
+      </div>
+      <h3>Tap a notification</h3>
+      <div className="keys">
+        {phone.reminders().map(({ slotId }, index) => (
+          <button key={slotId} onClick={() => phone.tapReminder(index)}>
+            Reminder {slotId}
+          </button>
+        ))}
+        {simulated.bell.showing && (
+          <button onClick={simulated.tapBell}>End of prayer</button>
+        )}
+        {phone.reminders().length === 0 && <p>None is scheduled.</p>}
+      </div>
+    </aside>
+  );
+}

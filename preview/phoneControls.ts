@@ -1,0 +1,79 @@
+import {
+  LAUNCHER_PACKAGE,
+  OWN_PACKAGE,
+} from '../src/native/standIns/fakeForegroundWatcher';
+import { navigationRef } from '../src/navigation/AppNavigator';
+import type { RecordedReminder } from '../src/notifications/standIns/recordingReminders';
+import { usePhoneSettings, usePhoneStatus } from './phoneSettings';
+import type { SimulatedPhone } from './simulatedPhone';
+
+/** `window.phone`, for flows and for the panel. */
+export interface PhoneControls {
+  openApp(packageName: string): void;
+  pressHome(): void;
+  pressBack(): void;
+  front(): string;
+  setShieldService(on: boolean): void;
+  setNotificationPermission(granted: boolean): void;
+  setExactAlarms(allowed: boolean): void;
+  setLargeText(on: boolean): void;
+  reminders(): RecordedReminder[];
+  tapReminder(index: number): void;
+  failWrites(on: boolean): void;
+  skipAhead(minutes: number): void;
+}
+
+declare global {
+  interface Window {
+    phone: PhoneControls;
+  }
+}
+
+export function controlPhone(phone: SimulatedPhone): PhoneControls {
+  const { watcher, reminders } = phone;
+  const change = usePhoneSettings.setState;
+
+  function applySettings(): void {
+    const settings = usePhoneSettings.getState();
+    reminders.permission = settings.notifications ? 'granted' : 'denied';
+    reminders.exactAlarms = settings.exactAlarms;
+    watcher.setService(settings.shieldService ? 'running' : 'off');
+  }
+  applySettings();
+  usePhoneSettings.subscribe(() => {
+    applySettings();
+    // As on a return from system settings, the app looks at everything again.
+    void phone.clockChanged();
+  });
+
+  document.addEventListener('visibilitychange', () =>
+    phone.window.setForeground(
+      !document.hidden && watcher.front() === OWN_PACKAGE,
+    ),
+  );
+
+  const pressHome = (): void => watcher.bringToFront(LAUNCHER_PACKAGE);
+  return {
+    openApp: watcher.bringToFront,
+    pressHome,
+    pressBack: () =>
+      watcher.front() === OWN_PACKAGE && navigationRef.canGoBack()
+        ? navigationRef.goBack()
+        : pressHome(),
+    front: watcher.front,
+    setShieldService: shieldService => change({ shieldService }),
+    setNotificationPermission: notifications => change({ notifications }),
+    setExactAlarms: exactAlarms => change({ exactAlarms }),
+    setLargeText: largeText => change({ largeText }),
+    reminders: () => reminders.scheduled,
+    tapReminder: phone.tapReminder,
+    failWrites(on) {
+      phone.database.failWrites(on);
+      usePhoneStatus.setState({ failingWrites: on });
+    },
+    skipAhead: minutes =>
+      change(({ clockAheadMs }) => ({
+        clockAheadMs: clockAheadMs + minutes * 60_000,
+      })),
+  };
+}

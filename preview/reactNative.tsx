@@ -1,0 +1,41 @@
+// What `react-native` means in the preview: react-native-web, plus the phone's
+// text size setting, which a browser has no counterpart for.
+import type { ComponentType, ReactElement } from 'react';
+import type { ScaledSize, TextProps } from 'react-native';
+import * as web from 'react-native-web';
+import { usePhoneSettings } from './phoneSettings';
+
+export * from 'react-native-web';
+
+const useFontScale = (): number =>
+  usePhoneSettings(settings => (settings.largeText ? 2 : 1));
+
+function scaling(Base: ComponentType<TextProps>): ComponentType<TextProps> {
+  function Scaled(props: TextProps): ReactElement {
+    const scale = Math.min(useFontScale(), props.maxFontSizeMultiplier || 2);
+    if (scale === 1 || props.allowFontScaling === false) {
+      return <Base {...props} />;
+    }
+    const { fontSize, lineHeight } = web.StyleSheet.flatten(props.style) ?? {};
+    const scaled = {
+      fontSize: fontSize && fontSize * scale,
+      lineHeight: lineHeight && lineHeight * scale,
+    };
+    return <Base {...props} style={[props.style, scaled]} />;
+  }
+  return Scaled;
+}
+
+export const Text = scaling(web.Text);
+
+export const TextInput = scaling(
+  web.TextInput as unknown as ComponentType<TextProps>,
+);
+
+/** The simulated phone is the page's body, and is always upright. */
+export function useWindowDimensions(): ScaledSize {
+  const { scale } = web.useWindowDimensions();
+  const width = document.body.clientWidth;
+  const height = Math.max(document.body.clientHeight, width);
+  return { width, height, scale, fontScale: useFontScale() };
+}
