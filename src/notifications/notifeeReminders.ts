@@ -5,8 +5,8 @@ import notifee, {
   RepeatFrequency,
   type Notification,
 } from '@notifee/react-native';
-import type { Clock } from '../calendar/clock';
-import { nextOccurrence } from '../calendar/times';
+import { MINUTE_MS, SECOND_MS, type Clock } from '../calendar/clock';
+import { nextOccurrence, type ClockTime } from '../calendar/times';
 import { t } from '../i18n/translate';
 import { MAX_TIMES_PER_DAY } from '../plan/plan';
 import type { NotifeeEvents } from './notifeeEvents';
@@ -25,6 +25,11 @@ import type {
 
 const CHANNEL = 'reminders';
 
+const SLOT_IDS = Array.from({ length: MAX_TIMES_PER_DAY }, (_, i) => i + 1);
+
+/** Android may hold an inexact alarm back for up to an hour. */
+const LATEST_MS = 60 * MINUTE_MS;
+
 const idOf = (slotId: number): string => `reminder-${slotId}`;
 
 const whenReminder =
@@ -40,6 +45,27 @@ async function getPermission(): Promise<NotificationPermission> {
     !(await notifee.isChannelBlocked(CHANNEL))
     ? 'granted'
     : 'denied';
+}
+
+/** When the slot's reminder was due, if it is late and still to come. */
+async function overdueSince(
+  events: NotifeeEvents,
+  clock: Clock,
+  id: string,
+  time: ClockTime,
+): Promise<number | null> {
+  const now = clock.now();
+  const dueAt = nextOccurrence(time, now - LATEST_MS, clock.zone);
+  if (dueAt > now) {
+    return null;
+  }
+  const late = (await notifee.getTriggerNotifications()).some(
+    ({ notification }) =>
+      notification.id === id &&
+      notification.data?.dueAt === String(dueAt) &&
+      !events.wasDelivered(notification),
+  );
+  return late ? dueAt : null;
 }
 
 export const createNotifeeReminders = (
@@ -66,7 +92,8 @@ export const createNotifeeReminders = (
       sound: 'default',
     });
     // notifee repeats every 24 hours; each delivery sets the next by the calendar.
-    const dueAt = nextOccurrence(time, clock.now(), clock.zone);
+    const overdue = await overdueSince(events, clock, idOf(slotId), time);
+    const dueAt = overdue ?? nextOccurrence(time, clock.now(), clock.zone);
     await createTrigger(
       {
         id: idOf(slotId),
@@ -82,16 +109,18 @@ export const createNotifeeReminders = (
           sound: 'default',
         },
       },
-      dueAt,
+      // Replacing a late one with tomorrow's would lose it, so it comes now.
+      overdue === null ? dueAt : clock.now() + 2 * SECOND_MS,
       RepeatFrequency.DAILY,
     );
     return 'granted';
   },
 
-  cancelAll: () =>
-    cancelTriggers(
-      Array.from({ length: MAX_TIMES_PER_DAY }, (_, i) => idOf(i + 1)),
-    ),
+  async scheduledSlots() {
+    const stored = await notifee.getTriggerNotificationIds();
+    return SLOT_IDS.filter(slotId => stored.includes(idOf(slotId)));
+  },
+  cancelAll: () => cancelTriggers(SLOT_IDS.map(idOf)),
   onOpen: handler => events.onPress(whenReminder(handler)),
   onDelivered: handler => events.onDelivered(whenReminder(handler)),
 });

@@ -22,6 +22,7 @@ export interface ReminderScheduler {
     body: string,
     payload: ReminderPayload,
   ): Promise<NotificationPermission>;
+  scheduledSlots(): Promise<number[]>;
   /** Leaves the end bell alone. Safe to follow at once with `scheduleDaily`. */
   cancelAll(): Promise<void>;
   /** Called once for each tap. */

@@ -29,8 +29,6 @@ export interface Core extends Ports {
   ambience: Ambience;
   /** The end of the queue of notification changes, which must not overlap. */
   notifying: Promise<void>;
-  /** How many reminders are scheduled; null if that is not known. */
-  reminderCount: number | null;
   /** The bell's time; null if none is set, undefined if that is not known. */
   bellAt: number | null | undefined;
   /** Where the countdown was when last looked at, if it was running. */
@@ -48,7 +46,6 @@ export const createCore = (ports: Ports): Core => ({
   repository: null,
   ambience: createAmbience(ports.speaker),
   notifying: Promise.resolve(),
-  reminderCount: null,
   bellAt: undefined,
   countingIn: null,
   draftWrites: { pending: false, failing: false },

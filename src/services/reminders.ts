@@ -19,7 +19,6 @@ const schedule = (core: Core, plan: Plan, slot: Slot): Promise<unknown> =>
 
 const changeReminders = (core: Core, change: () => Promise<void>) =>
   inTurn(core, change, () => {
-    core.reminderCount = null;
     core.store.setState({ toast: { message: 'remindersFailed' } });
   });
 
@@ -33,15 +32,15 @@ export const syncReminders = (core: Core, cancelFirst = false): Promise<void> =>
     const exactAlarms = await core.reminders.hasExactAlarms();
     core.store.setState({ permission, exactAlarms });
 
-    const { plan, fault, foreground } = core.store.getState();
+    const { plan, fault } = core.store.getState();
     if (fault) {
       return;
     }
     const slots =
       plan?.remindersOn && permission === 'granted' ? plan.slots : [];
-    if (cancelFirst || (foreground && core.reminderCount !== slots.length)) {
+    const scheduled = await core.reminders.scheduledSlots();
+    if (cancelFirst || scheduled.some(slotId => slotId > slots.length)) {
       await core.reminders.cancelAll();
-      core.reminderCount = slots.length;
     }
     for (const slot of slots) {
       await schedule(core, plan!, slot);
