@@ -101,7 +101,11 @@ export function launch(ports: Ports): Core {
     (...args: Args): void =>
       core.store.getState().fault ? undefined : handler(...args);
 
-  window.onForegroundChange(foreground => followWindow(core, foreground));
+  window.onForegroundChange(foreground =>
+    foreground && core.store.getState().fault
+      ? openApp(core)
+      : followWindow(core, foreground),
+  );
   clock.onWake(() => followPrayer(core));
   clock.onChange(() => {
     followClock(core);

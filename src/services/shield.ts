@@ -45,11 +45,16 @@ export function grantUnlocks(
  * It reads state, not events, so the order in which events arrive is harmless.
  */
 export function followTrip(core: Core): void {
-  const { shielded, pass, trip: shown } = core.store.getState();
+  const { shielded: known, pass, trip: shown } = core.store.getState();
   const trip = core.watcher.pendingTrip();
+  // An app can become the dialer after it was shielded.
+  const shielded =
+    trip && !shown
+      ? withoutExempt(known, core.watcher.exemptPackages())
+      : known;
   const app = shielded.find(other => other.packageName === trip?.packageName);
   if (trip && !(app && needsPrayer(app, pass, core.clock.now()))) {
-    core.store.setState({ trip: null });
+    core.store.setState({ shielded, trip: null });
     armShield(core);
     core.watcher.returnToApp(trip.packageName);
     return;
