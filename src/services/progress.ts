@@ -61,14 +61,17 @@ export function readHistory(
 ): HistoryFigures {
   const { days } = repositoryOf(core);
   const shown = days.between(gridStart(today), today);
-  const rateSince = (from: LocalDate): number | null =>
-    completionRate(from, today, days.sums(from, today), plan.slots.length);
+  const target = plan.slots.length;
+  const recent = recentSpanStart(today, plan.createdOn);
+  const lifetime = days.sums(plan.createdOn, today);
+  const outside = days.totalsOutside(plan.createdOn, today);
   return {
-    ...days.totals(),
+    prayers: lifetime.prayers + outside.prayers,
+    seconds: lifetime.seconds + outside.seconds,
     streak: streakOn(today, shown),
     best: days.bestRun(today),
-    recentRate: rateSince(recentSpanStart(today, plan.createdOn)),
-    lifetimeRate: rateSince(plan.createdOn),
+    recentRate: completionRate(recent, today, days.sums(recent, today), target),
+    lifetimeRate: completionRate(plan.createdOn, today, lifetime, target),
     grid: gridOf(today, plan.createdOn, shown),
   };
 }

@@ -25,8 +25,11 @@ export function openMemoryDatabase(
       const statement = database.prepare(sql, params);
       const rows: Row[] = [];
       try {
+        const names = statement.getColumnNames();
         while (statement.step()) {
-          rows.push(statement.getAsObject() as Row);
+          const row: Record<string, unknown> = {};
+          statement.get().forEach((value, i) => (row[names[i]!] = value));
+          rows.push(row as Row);
         }
       } finally {
         statement.free();

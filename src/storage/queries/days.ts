@@ -3,15 +3,16 @@ import { withRuns, type DayRecord } from '../../progress/days';
 import type { SpanSums } from '../../progress/rates';
 import type { Connection } from '../connection';
 
-export interface LifetimeTotals {
+export interface PrayerTotals {
   prayers: number;
   seconds: number;
 }
 
 export interface DayQueries {
   between(from: LocalDate, to: LocalDate): DayRecord[];
-  sums(from: LocalDate, to: LocalDate): SpanSums;
-  totals(): LifetimeTotals;
+  sums(from: LocalDate, to: LocalDate): SpanSums & PrayerTotals;
+  /** Only a wrong clock or a change of zone puts days outside the plan's life. */
+  totalsOutside(from: LocalDate, to: LocalDate): PrayerTotals;
   bestRun(upTo: LocalDate): number;
   lastDate(): LocalDate | null;
   /** Adds a completed prayer. `target` applies if the day has none yet. */
@@ -25,6 +26,8 @@ export interface DayQueries {
 
 const DAY =
   'SELECT local_date AS date, target, completed, run FROM daily_target';
+
+const TOTALS = 'total(completed) AS prayers, total(prayed_sec) AS seconds';
 
 export function dayQueries({ query }: Connection): DayQueries {
   const between: DayQueries['between'] = (from, to) =>
@@ -54,17 +57,17 @@ export function dayQueries({ query }: Connection): DayQueries {
     between,
 
     sums: (from, to) =>
-      query<SpanSums>(
+      query<SpanSums & PrayerTotals>(
         `SELECT count(*) AS days, total(target) AS targets,
-           total(iif(completed < target, completed, target)) AS credited
+           total(iif(completed < target, completed, target)) AS credited, ${TOTALS}
          FROM daily_target WHERE local_date BETWEEN ? AND ?`,
         [from, to],
       )[0]!,
 
-    totals: () =>
-      query<LifetimeTotals>(
-        `SELECT total(completed) AS prayers, total(prayed_sec) AS seconds
-         FROM daily_target`,
+    totalsOutside: (from, to) =>
+      query<PrayerTotals>(
+        `SELECT ${TOTALS} FROM daily_target WHERE local_date < ? OR local_date > ?`,
+        [from, to],
       )[0]!,
 
     bestRun: upTo =>
