@@ -10,7 +10,7 @@
   </head>
   <body>
     <main id="app"></main>
-    <div id="phone"></div>
+    <div id="surroundings"></div>
     <script type="module" src="./main.tsx"></script>
   </body>
 </html>

@@ -10,7 +10,7 @@ import { redrawPhone, usePhoneSettings, usePhoneStatus } from './phoneSettings';
 import { createSimulatedPhone } from './simulatedPhone';
 
 const app = createRoot(document.getElementById('app')!);
-const surroundings = createRoot(document.getElementById('phone')!);
+const surroundings = createRoot(document.getElementById('surroundings')!);
 
 async function start(): Promise<void> {
   app.render(

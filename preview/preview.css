@@ -43,7 +43,7 @@ body {
   outline: none;
 }
 
-body:has(.other-app) > :not(#phone) {
+body:has(.other-app) > :not(#surroundings) {
   visibility: hidden;
 }
 
@@ -88,29 +88,29 @@ aside {
   text-align: center;
 }
 
-#phone {
+#surroundings {
   border-radius: inherit;
 }
 
-#phone :is(h2, h3, p) {
+#surroundings :is(h2, h3, p) {
   margin: 0;
   font-weight: normal;
 }
 
-#phone h3 {
+#surroundings h3 {
   margin-top: 8px;
   font: 13px Inter-SemiBold;
 }
 
-#phone p {
+#surroundings p {
   color: #a9a69e;
 }
 
-#phone [role='alert'] {
+#surroundings [role='alert'] {
   color: #f87171;
 }
 
-#phone button {
+#surroundings button {
   min-height: 40px;
   padding: 0 12px;
   border: 1px solid #4a5160;
@@ -147,7 +147,7 @@ aside {
   margin-top: 24px;
 }
 
-#phone .launcher button {
+#surroundings .launcher button {
   display: grid;
   align-content: start;
   justify-items: center;

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors, radius, size, space } from '../theme/tokens';
 import { AppText, type Tone } from './AppText';
+import { isSecondTap } from './secondTap';
 import { Tappable } from './Tappable';
 
 const TONES = {
@@ -29,7 +30,7 @@ export function ActionButton({
   return (
     <Tappable
       label={label}
-      onPress={() => onPress()}
+      onPress={event => isSecondTap(event) || onPress()}
       disabled={disabled}
       style={[styles.button, styles[disabled ? 'disabled' : kind]]}
     >

@@ -55,7 +55,7 @@ export const Problem = (props: Props): ReactElement => (
     variant="caption"
     tone="danger"
     role="alert"
-    aria-live="polite"
+    accessibilityLiveRegion="polite"
     {...props}
   />
 );

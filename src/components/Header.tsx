@@ -13,7 +13,9 @@ interface Props {
 
 export const TitleHeader = ({ title, children }: Props): ReactElement => (
   <View style={[styles.header, styles.titled]}>
-    <AppText variant="title">{title}</AppText>
+    <AppText variant="title" style={styles.title}>
+      {title}
+    </AppText>
     {children}
   </View>
 );
@@ -55,5 +57,6 @@ const styles = StyleSheet.create({
     paddingTop: space.lg,
     paddingBottom: space.sm,
   },
+  title: { flexShrink: 1 },
   heading: { flex: 1 },
 });

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useLargeText } from '../context/useLargeText';
 import type { IconName } from '../theme/iconPaths';
 import { colors, radius, size, space } from '../theme/tokens';
 import { AppText, Hint, type Tone } from './AppText';
@@ -28,20 +29,23 @@ export function Row({
   numeric,
   onPress,
 }: RowProps): ReactElement {
+  const largeText = useLargeText();
+  const figure = value !== undefined && (
+    <AppText variant="small" tone={tone ?? 'muted'} numeric>
+      {value}
+    </AppText>
+  );
   const content = (
     <>
-      {icon && <Icon name={icon} tone={iconTone} />}
+      {icon && !largeText && <Icon name={icon} tone={iconTone} />}
       <View style={styles.text}>
         <AppText tone={tone} numeric={numeric}>
           {title}
         </AppText>
         {typeof detail === 'string' ? <Hint>{detail}</Hint> : detail}
+        {largeText && figure}
       </View>
-      {value !== undefined && (
-        <AppText variant="small" tone={tone ?? 'muted'} numeric>
-          {value}
-        </AppText>
-      )}
+      {!largeText && figure}
     </>
   );
   return onPress ? (

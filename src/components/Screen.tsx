@@ -77,6 +77,7 @@ export function Screen({
   return (
     <Frame {...frame}>
       <ScrollView
+        tabIndex={0}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[
           useContentStyle(inTabs ? 'tabBar' : edge),

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useCore, useSelect } from '../context/coreContext';
 import { t } from '../i18n/translate';
 import { dismissToast } from '../services/core';
+import { colors, radius, size, space } from '../theme/tokens';
 
 /** At the top, where the keyboard can't hide it, and letting touches through. */
 export function ToastHost(): ReactElement | null {
@@ -17,6 +18,7 @@ export function ToastHost(): ReactElement | null {
         visible
         onDismiss={() => dismissToast(core)}
         wrapperStyle={[styles.wrapper, { top }]}
+        style={styles.toast}
         pointerEvents="none"
       >
         {t(`toast.${toast.message}`)}
@@ -25,4 +27,12 @@ export function ToastHost(): ReactElement | null {
   );
 }
 
-const styles = StyleSheet.create({ wrapper: { bottom: 'auto' } });
+const styles = StyleSheet.create({
+  wrapper: { bottom: 'auto' },
+  toast: {
+    margin: space.lg,
+    borderRadius: radius.control,
+    borderWidth: size.border,
+    borderColor: colors.danger,
+  },
+});

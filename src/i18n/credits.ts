@@ -9,6 +9,7 @@ export const CREDITS = [
     licence: 'Apache License 2.0',
     works: 'Notifee, Material Design Icons, AndroidX, Kotlin',
   },
+  { licence: 'BSD 3-Clause License', works: 'hoist-non-react-statics' },
   { licence: 'SIL Open Font License 1.1', works: 'Inter, Lora' },
   { licence: 'Public domain', works: 'SQLite' },
 ] as const;

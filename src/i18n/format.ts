@@ -3,7 +3,7 @@ import { t } from './translate';
 
 /** Writes an `HH:mm` key in the phone's style. */
 export const timeLabel = (time: string, is24Hour: boolean): string =>
-  is24Hour ? time : moment.utc(time, 'HH:mm').format('h:mm\u00a0A');
+  is24Hour ? time : moment.utc(time, 'HH:mm').format('h:mm A');
 
 const DATE_STYLES = {
   weekday: 'dddd',

@@ -9,7 +9,7 @@ import { useTabBarSpace } from '../context/tabBarSpace';
 import { t } from '../i18n/translate';
 import type { TabRoutes } from '../screens/routes';
 import type { IconName } from '../theme/iconPaths';
-import { size, tabBar } from '../theme/tokens';
+import { colors, size, tabBar } from '../theme/tokens';
 
 const ICONS: Record<keyof TabRoutes, IconName> = {
   Home: 'home',
@@ -40,7 +40,8 @@ export function TabBar({
     return null;
   }
   return (
-    <View style={[styles.float, { bottom }]}>
+    <View style={[styles.float, { paddingBottom: bottom }]}>
+      <View style={styles.ground} />
       <View role="tablist" style={[cardStyles.card, styles.pill]}>
         {state.routes.map((route, index) => {
           const name = route.name as keyof TabRoutes;
@@ -70,12 +71,21 @@ export function TabBar({
 const styles = StyleSheet.create({
   float: {
     position: 'absolute',
-    left: tabBar.inset,
-    right: tabBar.inset,
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingHorizontal: tabBar.inset,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
+  // Scrolling content ends behind the pill, not in a sliver under it.
+  ground: {
+    ...StyleSheet.absoluteFill,
+    top: tabBar.height / 2,
+    backgroundColor: colors.background,
+  },
   pill: {
+    borderColor: colors.outline,
     flexDirection: 'row',
     width: '100%',
     maxWidth: size.column - 2 * tabBar.inset,

@@ -64,7 +64,7 @@ export function DayCard({
           disabled={!onPrevious}
           onPress={onPrevious}
         />
-        <AppText aria-live="polite" centered style={styles.date}>
+        <AppText accessibilityLiveRegion="polite" centered style={styles.date}>
           {`${dateLabel(date, 'short')} · ${t('common.progress', { completed, target })}`}
         </AppText>
         <IconButton

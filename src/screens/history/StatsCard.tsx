@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText, Hint } from '../../components/AppText';
 import { Card } from '../../components/Card';
+import { useLargeText } from '../../context/useLargeText';
 import { percentLabel, spentLabel } from '../../i18n/format';
 import { t } from '../../i18n/translate';
 import type { HistoryFigures } from '../../services/progress';
@@ -12,7 +13,7 @@ export function StatsCard({
 }: {
   figures: HistoryFigures;
 }): ReactElement {
-  const { fontScale } = useWindowDimensions();
+  const largeText = useLargeText();
   const stats = [
     ['stat-current', figures.streak, t('history.current')],
     ['stat-best', figures.best, t('history.best')],
@@ -31,7 +32,7 @@ export function StatsCard({
         <View
           key={testID}
           accessible
-          style={fontScale > 1.3 ? styles.half : styles.third}
+          style={largeText ? styles.half : styles.third}
         >
           <AppText variant="stat" testID={testID}>
             {value}

@@ -4,6 +4,7 @@ import type { LocalDate } from '../../calendar/dates';
 import { AppText } from '../../components/AppText';
 import { Card } from '../../components/Card';
 import { ReadFailed } from '../../components/Message';
+import { useLargeText } from '../../context/useLargeText';
 import { useRead } from '../../context/useRead';
 import { t } from '../../i18n/translate';
 import type { Plan } from '../../plan/plan';
@@ -21,13 +22,14 @@ export function ProgressCards({ plan, today }: Props): ReactElement {
   const { value, retry } = useRead(
     useCallback((core: Core) => readHome(core, plan, today), [plan, today]),
   );
+  const largeText = useLargeText();
   if (!value) {
     return <ReadFailed retry={retry} />;
   }
   const { streak, week, completed, target } = value;
   return (
-    <View style={styles.pair}>
-      <Card style={styles.card}>
+    <View style={[styles.pair, !largeText && styles.sideBySide]}>
+      <Card style={[styles.card, !largeText && styles.half]}>
         <AppText variant="label" tone="muted">
           {t('home.streak')}
         </AppText>
@@ -48,7 +50,7 @@ export function ProgressCards({ plan, today }: Props): ReactElement {
           ))}
         </View>
       </Card>
-      <Card style={styles.card}>
+      <Card style={[styles.card, !largeText && styles.half]}>
         <AppText variant="label" tone="muted">
           {t('home.today')}
         </AppText>
@@ -71,8 +73,10 @@ export function ProgressCards({ plan, today }: Props): ReactElement {
 const DOT = 10;
 
 const styles = StyleSheet.create({
-  pair: { flexDirection: 'row', gap: space.md },
-  card: { flex: 1, gap: space.xs },
+  pair: { gap: space.md },
+  sideBySide: { flexDirection: 'row' },
+  card: { gap: space.xs },
+  half: { flex: 1 },
   figure: {
     flexDirection: 'row',
     flexWrap: 'wrap',

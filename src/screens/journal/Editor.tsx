@@ -27,7 +27,7 @@ export function Editor(props: EditorProps): ReactElement {
   const extra = count - MAX_ENTRY_CHARACTERS;
   const problem =
     extra > 0
-      ? t('journal.tooLong', { extra: countLabel(extra) })
+      ? t('journal.tooLong', { count: extra, extra: countLabel(extra) })
       : props.problem;
   return (
     <Frame header={props.header} footer={props.footer}>
