@@ -70,6 +70,7 @@ module.exports = {
       env: { node: true, es2022: true },
       parserOptions: { ecmaVersion: 2022, sourceType: 'module' },
     },
+    { files: ['*.mts'], parser: '@typescript-eslint/parser' },
     { files: ['preview/**', 'e2e/**'], env: { browser: true } },
     { files: ['scripts/**', 'bench/**', 'e2e/**'], env: { node: true } },
   ],

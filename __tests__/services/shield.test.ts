@@ -1,0 +1,374 @@
+import fc from 'fast-check';
+import {
+  ALARM_PACKAGE,
+  DIALER_PACKAGE,
+  LAUNCHER_PACKAGE as LAUNCHER,
+  OWN_PACKAGE as OWN,
+  SETTINGS_PACKAGE,
+} from '../../src/native/standIns/fakeForegroundWatcher';
+import { draftOf, typeDraft } from '../../src/services/drafts';
+import { savePrompt, skipPrompt } from '../../src/services/journal';
+import {
+  leavePrayer,
+  resumePrayer,
+  sayAmen,
+  startShieldPrayer,
+} from '../../src/services/prayer';
+import { closeShieldedApp, passOnce } from '../../src/services/shield';
+import {
+  listInstalledApps,
+  lockNow,
+  setShielded,
+} from '../../src/services/shieldedApps';
+import { stillInstalled } from '../../src/shield/appList';
+import { A, B, MINUTE, startApp } from '../support/testPhone';
+
+// The numbers are those of the scenarios in docs/shield.md.
+const a = A.packageName;
+const b = B.packageName;
+const EXEMPT = [OWN, LAUNCHER, SETTINGS_PACKAGE, DIALER_PACKAGE, ALARM_PACKAGE];
+
+function shielding(plan = {}) {
+  const app = startApp({
+    plan: { strictness: 'firm', shieldMinutes: 3, ...plan },
+  });
+  app.shield(A, B);
+  return app;
+}
+
+function prayFor(app, packageName) {
+  app.open(packageName);
+  startShieldPrayer(app.core);
+  app.finish();
+}
+
+function unlocked(plan?) {
+  const app = shielding(plan);
+  prayFor(app, a);
+  skipPrompt(app.core);
+  return app;
+}
+
+function expectInterstitial(app, packageName, timeUp = false) {
+  expect([app.front, app.focus, app.state.trip]).toEqual([
+    OWN,
+    'Interstitial',
+    { packageName, timeUp },
+  ]);
+}
+
+const granted = app => app.rows('unlock_grant').map(row => row.package_name);
+
+test('1, 3, 4: however often A comes, there is one interstitial and no pass', () => {
+  const app = shielding();
+  [a, a, a, a, a, LAUNCHER, a].forEach(app.open);
+  passOnce(app.core);
+  expectInterstitial(app, a);
+});
+
+test('2: with JavaScript not running, the interstitial is the first state', () => {
+  const app = shielding();
+  app.kill();
+  app.open(a);
+  app.relaunch();
+  expectInterstitial(app, a);
+});
+
+test.each(['gentle', 'firm', 'strict'])('5: closing under %s', strictness => {
+  const app = shielding({ strictness });
+  app.open(a);
+  closeShieldedApp(app.core);
+  expect([app.front, app.focus]).toEqual([LAUNCHER, null]);
+  expect([app.rows('prayer_session'), granted(app)]).toEqual([[], []]);
+  app.open(a);
+  expectInterstitial(app, a);
+});
+
+test('6: no stale interstitial after Home', () => {
+  const app = shielding();
+  [a, LAUNCHER, OWN].forEach(app.open);
+  expect(app.focus).toBeNull();
+});
+
+test('7: the prayer and the grant are stored together, or not at all', () => {
+  const app = shielding();
+  app.open(a);
+  startShieldPrayer(app.core);
+  app.phone.database.failWrites(true);
+  app.finish();
+  expect([app.focus, granted(app)]).toEqual(['Timer', []]);
+  app.phone.database.failWrites(false);
+  sayAmen(app.core);
+  expect([app.home().completed, granted(app)]).toEqual([1, [a]]);
+  expect(app.rows('prayer_session')).toMatchObject([
+    { source: 'shield', shielded_package: a, elapsed_sec: 180 },
+  ]);
+});
+
+test.each([savePrompt, skipPrompt])('8: %p restarts the window', done => {
+  const app = shielding();
+  prayFor(app, a);
+  typeDraft(app.core, null, 'A long entry');
+  app.wait(40 * MINUTE);
+  done(app.core);
+  app.wait(30 * MINUTE - 1);
+  expect(app.front).toBe(a);
+});
+
+test('8: a window that has been used is not restarted by the prompt', () => {
+  const app = shielding();
+  prayFor(app, a);
+  app.open(a);
+  app.wait(29 * MINUTE);
+  app.open(OWN);
+  skipPrompt(app.core);
+  app.wait(MINUTE);
+  app.open(a);
+  expectInterstitial(app, a);
+});
+
+test('9: a grant holds for what is left of it after a restart', () => {
+  const app = shielding();
+  prayFor(app, a);
+  app.kill();
+  app.wait(10 * MINUTE);
+  app.relaunch();
+  app.open(a);
+  app.wait(20 * MINUTE - 1);
+  expect(app.front).toBe(a);
+  app.wait(1);
+  expectInterstitial(app, a, true);
+});
+
+test.each([
+  ['gentle', 60, 'strict'],
+  ['firm', 30, 'gentle'],
+  ['strict', 15, 'gentle'],
+])(
+  '10, 12: %s opens for %i min, even if now %s',
+  (strictness, minutes, later) => {
+    const app = unlocked({ strictness });
+    app.savePlan({ strictness: later });
+    app.wait(minutes * MINUTE - 1);
+    expect(app.front).toBe(a);
+    app.wait(1);
+    expectInterstitial(app, a, true);
+  },
+);
+
+test('11, 13: a window is for one app, and ends quietly elsewhere', () => {
+  const app = unlocked();
+  app.open(b);
+  expectInterstitial(app, b);
+  app.open(LAUNCHER);
+  app.wait(31 * MINUTE);
+  expect([app.front, app.focus]).toEqual([LAUNCHER, null]);
+  app.open(a);
+  expectInterstitial(app, a);
+});
+
+test('14: a clock set back ends the grant for good', () => {
+  const app = unlocked();
+  const now = Date.now();
+  app.open(LAUNCHER);
+  app.setClock(now - MINUTE);
+  app.setClock(now + MINUTE);
+  app.open(a);
+  expectInterstitial(app, a);
+});
+
+test('15: leaving the prayer goes to the launcher with no grant', () => {
+  const app = shielding();
+  app.open(a);
+  startShieldPrayer(app.core);
+  leavePrayer(app.core);
+  expect([app.front, app.focus, granted(app)]).toEqual([LAUNCHER, null, []]);
+  expect(app.rows('prayer_session')[0].status).toBe('abandoned');
+});
+
+test.each([
+  [3, [b], b],
+  [2, [], OWN],
+])('16: B opens during a %i min prayer', (minutes, grants, front) => {
+  const app = shielding({ minutes });
+  app.start();
+  app.open(b);
+  startShieldPrayer(app.core);
+  expect([app.focus, app.rows('prayer_session').length]).toEqual(['Timer', 1]);
+  app.finish();
+  expect(app.focus).toBe('JournalPrompt');
+  skipPrompt(app.core);
+  expect([granted(app), app.front, app.focus]).toEqual([grants, front, null]);
+});
+
+test("16: A's prayer opens B too, and under gentle B can be passed", () => {
+  const app = shielding({ strictness: 'gentle' });
+  app.open(a);
+  startShieldPrayer(app.core);
+  app.open(b);
+  passOnce(app.core);
+  expect([app.front, app.focus]).toEqual([b, 'Timer']);
+  [LAUNCHER, b].forEach(app.open);
+  app.finish();
+  skipPrompt(app.core);
+  expect([granted(app), app.front]).toEqual([[a, b], b]);
+});
+
+test('17: a countdown that ended in the background grants nothing', () => {
+  const app = shielding();
+  app.open(a);
+  startShieldPrayer(app.core);
+  app.open(LAUNCHER);
+  app.wait(10 * MINUTE);
+  app.open(a);
+  expect([app.front, app.focus, granted(app)]).toEqual([OWN, 'Timer', []]);
+});
+
+test('18: Not now lasts until another app', () => {
+  const app = shielding({ strictness: 'gentle' });
+  app.open(a);
+  passOnce(app.core);
+  app.wait(120 * MINUTE);
+  app.open(a);
+  expect([app.front, app.rows('prayer_session'), granted(app)]).toEqual([
+    a,
+    [],
+    [],
+  ]);
+  [LAUNCHER, a].forEach(app.open);
+  expectInterstitial(app, a);
+});
+
+test.each(EXEMPT)('21: %s is never offered or shielded', async packageName => {
+  const app = shielding();
+  setShielded(app.core, { packageName, label: 'Stored' }, true);
+  app.relaunch();
+  await listInstalledApps(app.core);
+  app.open(packageName);
+  expect([app.front, app.focus]).toEqual([packageName, null]);
+  expect(app.state.installed.map(x => x.packageName)).not.toContain(
+    packageName,
+  );
+});
+
+test('21: an app that has become the dialer is let through', () => {
+  const app = shielding();
+  app.open(LAUNCHER);
+  app.phone.watcher.exemptPackages = () => [...EXEMPT, a];
+  app.open(a);
+  expect([app.front, app.focus]).toEqual([a, null]);
+});
+
+test('22: Lock now ends the grant', () => {
+  const app = unlocked();
+  app.open(OWN);
+  lockNow(app.core, a);
+  app.open(a);
+  expectInterstitial(app, a);
+});
+
+test('23: switched off, uninstalled, renamed', async () => {
+  const app = shielding();
+  app.phone.watcher.apps = [{ ...B, label: 'Films' }];
+  await listInstalledApps(app.core);
+  expect(stillInstalled(app.state.shielded, app.state.installed)).toEqual([
+    { packageName: b, label: 'Films', unlock: null },
+  ]);
+  setShielded(app.core, B, false);
+  app.open(b);
+  expect(app.front).toBe(b);
+});
+
+test.each(['off', 'stalled'])(
+  '24: a service that is %s does nothing',
+  state => {
+    const app = shielding();
+    app.phone.watcher.setService(state);
+    app.open(a);
+    expect([app.front, app.state.service]).toEqual([a, state]);
+  },
+);
+
+test('25: a lost or stale armed list is rebuilt at the next start', () => {
+  const app = shielding();
+  const chat = 'com.example.chat';
+  app.kill();
+  app.phone.watcher.arm([{ packageName: chat, unlock: null }], null);
+  app.open(chat);
+  app.relaunch();
+  expect([app.front, app.focus]).toEqual([chat, null]);
+  app.open(a);
+  expectInterstitial(app, a);
+});
+
+test('26: text being written is there after a shield and its prayer', () => {
+  const app = shielding();
+  app.start();
+  app.finish();
+  typeDraft(app.core, null, 'Half a thought');
+  prayFor(app, a);
+  expect(draftOf(app.state, null).body).toBe('Half a thought');
+  savePrompt(app.core);
+  expect(app.rows('journal_entry')).toMatchObject([
+    { body: 'Half a thought', session_id: 1 },
+  ]);
+});
+
+test('in any order of events the shield holds and never traps', () => {
+  const actions = [
+    ...[a, a, b, ...EXEMPT].map(name => app => app.open(name)),
+    ...[1, 4, 20].map(minutes => app => app.wait(minutes * MINUTE)),
+    app => app.relaunch(),
+    app => app.setClock(Date.now() - 7 * MINUTE),
+    ...[
+      startShieldPrayer,
+      startShieldPrayer,
+      sayAmen,
+      sayAmen,
+      resumePrayer,
+      leavePrayer,
+      passOnce,
+      skipPrompt,
+      closeShieldedApp,
+    ].map(action => app => app.front === OWN && action(app.core)),
+    app => app.front === OWN && app.start(),
+  ];
+  let grantsSeen = 0;
+  fc.assert(
+    fc.property(
+      fc.constantFrom('firm', 'strict'),
+      fc.array(fc.nat(actions.length - 1), { maxLength: 120, size: 'max' }),
+      (strictness, picks) => {
+        const app = shielding({ strictness });
+        EXEMPT.forEach(packageName =>
+          setShielded(app.core, { packageName, label: 'Stored' }, true),
+        );
+        const amenAt = new Map();
+        for (const pick of picks) {
+          const completed = app.history().prayers;
+          actions[pick](app);
+          const grants = app.rows('unlock_grant');
+          grants
+            .filter(grant => amenAt.get(grant.package_name) === undefined)
+            .forEach(grant => {
+              expect(app.history().prayers).toBe(completed + 1);
+              amenAt.set(grant.package_name, Date.now());
+              grantsSeen += 1;
+            });
+          const now = new Date().toISOString();
+          const free = grants
+            .filter(grant => grant.granted_at <= now && now < grant.expires_at)
+            .map(grant => grant.package_name);
+          expect([...EXEMPT, ...free]).toContain(app.front);
+          expect([a, b, undefined]).toContain(app.state.trip?.packageName);
+          expect(app.state.trip).toEqual(app.phone.watcher.pendingTrip());
+          expect(
+            app.rows("prayer_session WHERE status = 'in_progress'"),
+          ).toHaveLength(app.state.prayer ? 1 : 0);
+        }
+      },
+    ),
+    { seed: 26, numRuns: 120 },
+  );
+  expect(grantsSeen).toBeGreaterThan(20);
+});

@@ -1,0 +1,206 @@
+import { typeDraft } from '../../src/services/drafts';
+import { eraseAll } from '../../src/services/eraseAll';
+import * as journal from '../../src/services/journal';
+import { openApp } from '../../src/services/launch';
+import * as prayer from '../../src/services/prayer';
+import { finishOnboarding, setEndSignal } from '../../src/services/preferences';
+import { setRemindersOn } from '../../src/services/reminders';
+import { lockNow, setShielded } from '../../src/services/shieldedApps';
+import { StorageError } from '../../src/storage/database';
+import { dump, newDatabase } from '../support/sqlite';
+import { A, B, DAY, hourlySlots, MINUTE, startApp } from '../support/testPhone';
+
+const nothing = () => {};
+const running = app => app.start();
+const waiting = app => app.open(A.packageName);
+const shieldPrayer = app => {
+  waiting(app);
+  prayer.startShieldPrayer(app.core);
+};
+const prompted = app => {
+  shieldPrayer(app);
+  app.finish();
+  typeDraft(app.core, null, 'New words');
+  app.wait(MINUTE);
+};
+const edited = app => typeDraft(app.core, 1, 'Changed');
+
+/** Each use case that writes: how to get there, and the act itself. */
+const USE_CASES = {
+  'save the plan': [
+    nothing,
+    (_, app) => app.savePlan({ slots: hourlySlots(3) }),
+  ],
+  'finish onboarding': [
+    app => app.phone.database.run('UPDATE app_state SET onboarding_done = 0'),
+    finishOnboarding,
+  ],
+  'turn reminders off': [nothing, core => setRemindersOn(core, false)],
+  'choose the end signal': [nothing, core => setEndSignal(core, 'silence')],
+  start: [nothing, (_, app) => app.start()],
+  'start for a shield': [waiting, prayer.startShieldPrayer],
+  pause: [running, prayer.pausePrayer],
+  resume: [
+    app => [running(app), prayer.pausePrayer(app.core)],
+    prayer.resumePrayer,
+  ],
+  'stay longer': [
+    app => [running(app), app.wait(5 * MINUTE)],
+    core => prayer.stayLonger(core, 1),
+  ],
+  leave: [running, prayer.leavePrayer],
+  Amen: [shieldPrayer, prayer.sayAmen],
+  type: [nothing, (_, app) => edited(app)],
+  'save the prompt': [prompted, journal.savePrompt],
+  'skip the prompt': [prompted, journal.skipPrompt],
+  'save an edit': [edited, core => journal.saveEdit(core, 1)],
+  'discard an edit': [edited, core => journal.discardEdit(core, 1)],
+  'delete an entry': [edited, core => journal.deleteEntry(core, 1)],
+  'shield an app': [nothing, core => setShielded(core, B, true)],
+  'lock now': [prompted, core => lockNow(core, A.packageName)],
+  'delete all data': [prompted, eraseAll],
+};
+
+/** Runs the use case, with `fails(n)` saying whether statement n fails. */
+function attempt([arrange, act], fails) {
+  const app = startApp();
+  app.shield(A);
+  app.pray('Old words');
+  app.wait(3 * DAY);
+  app.pray();
+  app.wait(1000);
+  arrange(app);
+
+  const { database } = app.phone;
+  const before = dump(database);
+  const { run } = database;
+  let statements = 0;
+  database.run = (...args) => {
+    if (fails(statements++)) {
+      throw new Error('disk I/O error');
+    }
+    return run(...args);
+  };
+  act(app.core, app);
+  database.run = run;
+  return { app, before, statements };
+}
+
+describe.each(Object.entries(USE_CASES))('%s', (_, useCase) => {
+  test('each statement failing changes nothing, is told, and can be retried', () => {
+    const clean = attempt(useCase, () => false);
+    const after = dump(clean.app.phone.database);
+    expect(after).not.toEqual(clean.before);
+    for (let failing = 0; failing < clean.statements; failing += 1) {
+      const { app, before } = attempt(useCase, n => n === failing);
+      expect(dump(app.phone.database)).toEqual(before);
+      expect(app.state.toast).toEqual({ message: 'saveFailed' });
+      // These two go ahead on screen, so there is nothing left to retry.
+      if (![prayer.leavePrayer, journal.skipPrompt].includes(useCase[1])) {
+        useCase[1](app.core, app);
+        expect(dump(app.phone.database)).toEqual(after);
+      }
+    }
+  });
+
+  test('dying between any two statements leaves the file as it was', () => {
+    const { statements } = attempt(useCase, () => false);
+    for (let last = 0; last < statements; last += 1) {
+      const { app, before } = attempt(useCase, n => n >= last);
+      const database = newDatabase(app.phone.database.snapshot());
+      expect(dump(database)).toEqual(before);
+      expect(startApp({ plan: null, database }).state.fault).toBeNull();
+    }
+  });
+});
+
+test("a really full file loses no text, and the error names the cause, not ROLLBACK's", () => {
+  const app = startApp();
+  app.start();
+  app.finish();
+  app.phone.database.run('PRAGMA max_page_count = 1');
+  const body = 'words '.repeat(800);
+  typeDraft(app.core, null, body);
+  journal.savePrompt(app.core);
+  expect(app.state).toMatchObject({
+    toast: { message: 'saveFailed' },
+    drafts: [{ body }],
+  });
+
+  const { repository } = app.core;
+  const save = () =>
+    repository.transaction(() =>
+      repository.journal.save(app.state.drafts[0], 0),
+    );
+  expect(save).toThrow(StorageError);
+  expect(save).toThrow('disk is full');
+
+  app.phone.database.run('PRAGMA max_page_count = 9999');
+  journal.savePrompt(app.core);
+  expect(app.rows('journal_entry')).toMatchObject([{ body }]);
+});
+
+describe('opening', () => {
+  function usedFile() {
+    const app = startApp();
+    app.shield(A);
+    app.pray('Words');
+    return app.phone.database.snapshot();
+  }
+
+  test.each([
+    ['damaged', 'noise', file => file.fill(7)],
+    ['damaged', 'cut short', file => file.slice(0, 8192)],
+    [
+      'damaged',
+      'spoilt in its last page',
+      file => file.fill(255, file.length - 4096),
+    ],
+    ['newer', 'from a later version', file => file.fill(99, 63, 64)],
+  ])(
+    'says %s of a file that is %s, and leaves it untouched',
+    async (fault, _, spoil) => {
+      const file = spoil(usedFile());
+      const database = newDatabase(file);
+      const app = startApp({ plan: null, database });
+      app.savePlan({});
+      eraseAll(app.core);
+      await app.settle();
+      expect(app.state.fault).toBe(fault);
+      expect(app.phone.reminders.calls).toEqual([]);
+      expect(Buffer.compare(database.snapshot(), file)).toBe(0);
+    },
+  );
+
+  test('any statement failing at a first or later start is an error that Retry mends', () => {
+    for (const file of [undefined, usedFile()]) {
+      for (let failing = 0, failed = true; failed; failing += 1) {
+        const database = newDatabase(file);
+        const { run } = database;
+        let count = 0;
+        database.run = (...args) =>
+          count++ === failing ? run('SELECT no_such') : run(...args);
+        const app = startApp({ plan: null, database });
+        failed = count > failing;
+        expect(
+          app.state.fault !== null || Boolean(app.state.plan) === Boolean(file),
+        ).toBe(true);
+        database.run = run;
+        openApp(app.core);
+        expect([app.state.fault, app.rows('journal_entry').length]).toEqual([
+          null,
+          file ? 1 : 0,
+        ]);
+      }
+    }
+  });
+
+  test('a file that cannot be opened does not leave apps locked for ever', () => {
+    const app = startApp();
+    app.shield(A);
+    app.phone.database.run('PRAGMA user_version = 99');
+    app.relaunch();
+    app.open(A.packageName);
+    expect(app.front).toBe(A.packageName);
+  });
+});

@@ -1,0 +1,8 @@
+import { loadSqlite } from './sqlite';
+
+beforeAll(loadSqlite);
+
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);

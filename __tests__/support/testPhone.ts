@@ -1,0 +1,126 @@
+import { createSimulatedPhone } from '../../preview/simulatedPhone';
+import { FIRST_CHOICES } from '../../src/plan/plan';
+import { todayOf } from '../../src/services/core';
+import { typeDraft } from '../../src/services/drafts';
+import { savePrompt } from '../../src/services/journal';
+import { launch } from '../../src/services/launch';
+import { savePlan } from '../../src/services/plan';
+import { inviteToPray, sayAmen, startPrayer } from '../../src/services/prayer';
+import { finishOnboarding } from '../../src/services/preferences';
+import { readHistory, readHome } from '../../src/services/progress';
+import { setShielded } from '../../src/services/shieldedApps';
+import { focusOf } from '../../src/services/state';
+import { newDatabase } from './sqlite';
+import { zoneOf } from './zones';
+
+export const MINUTE = 60_000;
+export const DAY = 24 * 60 * MINUTE;
+export const A = { packageName: 'com.example.social', label: 'Social' };
+export const B = { packageName: 'com.example.video', label: 'Video' };
+
+export const slotsAt = (...times) =>
+  times.map(time => ({ time, minutes: null }));
+
+export const hourlySlots = count =>
+  slotsAt(...Array.from({ length: count }, (_, i) => `${10 + i}:00`));
+
+function recordingSpeaker() {
+  const speaker = {
+    loops: [],
+    bells: 0,
+    async startLoop(name) {
+      const loop = { name, volume: 0 };
+      speaker.loops.push(loop);
+      return {
+        setVolume: volume => (loop.volume = volume),
+        stop: () => speaker.loops.splice(speaker.loops.indexOf(loop), 1),
+      };
+    },
+    async ringBell() {
+      speaker.bells += 1;
+    },
+  };
+  return speaker;
+}
+
+/** The services on the simulated phone, under Jest's clock. A null plan is a fresh install. */
+export function startApp({
+  plan = {},
+  at = '2027-01-06T12:00:00Z',
+  zone = 'UTC',
+  database = newDatabase(),
+} = {}) {
+  jest.useFakeTimers({ now: new Date(at), doNotFake: ['nextTick'] });
+  jest.clearAllTimers();
+  const phone = createSimulatedPhone({
+    database,
+    speaker: recordingSpeaker(),
+    now: () => Date.now(),
+  });
+  phone.clock.is24Hour = () => true;
+  phone.clock.zone = zoneOf(zone);
+
+  const app = {
+    phone,
+    core: launch(phone),
+    get state() {
+      return app.core.store.getState();
+    },
+    get focus() {
+      return focusOf(app.state);
+    },
+    get front() {
+      return phone.watcher.front();
+    },
+    open: packageName => phone.watcher.bringToFront(packageName),
+    rows: table => database.run(`SELECT * FROM ${table}`),
+    wait: ms => jest.advanceTimersByTime(ms),
+    settle: () => jest.advanceTimersByTimeAsync(0),
+    home: () => readHome(app.core, app.state.plan, todayOf(app.core)),
+    history: () => readHistory(app.core, app.state.plan, todayOf(app.core)),
+    setClock(time) {
+      jest.setSystemTime(new Date(time));
+      phone.clockChanged();
+    },
+    /** The process dies; the phone and its file go on. */
+    kill() {
+      const now = Date.now();
+      jest.clearAllTimers();
+      jest.setSystemTime(now);
+      phone.watcher.disconnect();
+      phone.window.onForegroundChange(() => {});
+      phone.speaker.loops.length = 0;
+    },
+    relaunch() {
+      app.kill();
+      app.core = launch(phone);
+    },
+    savePlan: change =>
+      savePlan(app.core, { ...(app.state.plan ?? FIRST_CHOICES), ...change }),
+    start(minutes?) {
+      inviteToPray(app.core);
+      startPrayer(app.core, minutes ?? app.state.invitation?.minutes);
+    },
+    /** Says Amen as soon as it is allowed. */
+    finish() {
+      const { strictness, plannedSec } = app.state.prayer;
+      app.wait(strictness === 'gentle' ? 0 : plannedSec * 1000);
+      sayAmen(app.core);
+    },
+    pray(text = '') {
+      app.start();
+      app.finish();
+      typeDraft(app.core, null, text);
+      savePrompt(app.core);
+    },
+    shield(...apps) {
+      phone.watcher.setService('running');
+      apps.forEach(shielded => setShielded(app.core, shielded, true));
+    },
+  };
+  if (plan) {
+    app.savePlan(plan);
+    finishOnboarding(app.core);
+  }
+  return app;
+}

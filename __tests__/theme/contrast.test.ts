@@ -1,0 +1,20 @@
+import { colors, monogramColors } from '../../src/theme/tokens';
+
+function luminance(hex) {
+  const [r, g, b] = [1, 3, 5]
+    .map(at => parseInt(hex.slice(at, at + 2), 16) / 255)
+    .map(c => (c <= 0.04045 ? c / 12.92 : ((c + 0.055) / 1.055) ** 2.4));
+  return 0.2126 * r + 0.7152 * g + 0.0722 * b + 0.05;
+}
+
+test.each([
+  ...['text', 'muted', 'accent', 'danger'].flatMap(tone => [
+    [colors[tone], colors.background],
+    [colors[tone], colors.card],
+  ]),
+  [colors.accentText, colors.tint],
+  [colors.text, colors.empty],
+  ...monogramColors.map(shade => [colors.text, shade]),
+])('%s on %s is at least 4.5:1', (light, dark) => {
+  expect(luminance(light) / luminance(dark)).toBeGreaterThanOrEqual(4.5);
+});

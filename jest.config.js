@@ -1,0 +1,10 @@
+module.exports = {
+  preset: '@react-native/jest-preset',
+  haste: { defaultPlatform: 'android', platforms: ['android', 'native'] },
+  testMatch: ['<rootDir>/__tests__/**/*.test.ts?(x)'],
+  setupFilesAfterEnv: ['<rootDir>/__tests__/support/setup.ts'],
+  transformIgnorePatterns: [
+    'node_modules/(?!(@?react-native|@react-navigation|@notifee|color|standard-navigation))',
+  ],
+  testTimeout: 120_000,
+};

@@ -1,0 +1,34 @@
+import { mkdirSync, readFileSync, statSync } from 'node:fs';
+import { run, runNode } from './run';
+
+const OUT = 'build/bundle';
+
+const HERMESC: Partial<Record<NodeJS.Platform, string>> = {
+  linux: 'linux64-bin/hermesc',
+  darwin: 'osx-bin/hermesc',
+  win32: 'win64-bin/hermesc.exe',
+};
+
+export interface ReleaseBundle {
+  sources: string[];
+  bytecodeBytes: number;
+}
+
+/** Bundles and compiles with the flags that Gradle uses for a release. */
+export function buildReleaseBundle(): ReleaseBundle {
+  mkdirSync(OUT, { recursive: true });
+  runNode('react-native/cli.js', [
+    ...['bundle', '--platform', 'android', '--entry-file', 'index.js'],
+    ...['--dev', 'false', '--minify', 'false', '--assets-dest', OUT],
+    ...['--bundle-output', `${OUT}/index.js`],
+    ...['--sourcemap-output', `${OUT}/index.map`],
+  ]);
+  run(`node_modules/hermes-compiler/hermesc/${HERMESC[process.platform]}`, [
+    ...['-w', '-emit-binary', '-O', '-output-source-map'],
+    ...['-out', `${OUT}/index.hbc`, `${OUT}/index.js`],
+  ]);
+  return {
+    sources: JSON.parse(readFileSync(`${OUT}/index.map`, 'utf8')).sources,
+    bytecodeBytes: statSync(`${OUT}/index.hbc`).size,
+  };
+}
