@@ -1,0 +1,22 @@
+# Not yet run on a phone.
+appId: app.prayerroutine
+---
+- launchApp:
+    clearState: true
+    permissions:
+      notifications: allow
+- runFlow:
+    file: ../onboard.yaml
+    env:
+      STRICTNESS: Firm
+- tapOn: Pray now
+- tapOn: Start
+- pressKey: Home
+- extendedWaitUntil:
+    visible: Your prayer time is complete
+    timeout: 70000
+- tapOn: Your prayer time is complete
+- assertVisible: Time is up
+- tapOn: Amen
+- assertVisible:
+    id: journal-text

@@ -1,0 +1,18 @@
+# Not yet run on a phone.
+appId: app.prayerroutine
+---
+- launchApp:
+    clearState: true
+    permissions:
+      notifications: allow
+- runFlow:
+    file: ../onboard.yaml
+    env:
+      STRICTNESS: Gentle
+- runFlow: ../shield-an-app.yaml
+- tapOn: Not now
+- assertNotVisible: Pause to pray first
+- launchApp:
+    stopApp: false
+- tapOn: History
+- assertVisible: No prayers logged yet
