@@ -1,5 +1,6 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import fc from 'fast-check';
+import { DeviceEventEmitter, Dimensions, FlatList } from 'react-native';
 import * as heatmapRules from '../../src/progress/heatmap';
 import * as progress from '../../src/services/progress';
 import { Heatmap } from '../../src/screens/history/Heatmap';
@@ -100,7 +101,7 @@ test('the journal loads a page at a time, and typing runs no search', async () =
   Array.from({ length: 70 }, (_, i) => app.pray(`Entry ${i}`));
   await show(app);
   await tap('Journal', 'tab');
-  const list = () => screen.UNSAFE_getByType(require('react-native').FlatList);
+  const list = () => screen.UNSAFE_getByType(FlatList);
   expect(list().props.data).toHaveLength(30);
   await happen(() => [
     list().props.onEndReached(),
@@ -147,6 +148,28 @@ test('a refused raise and a stalled service are explained', async () => {
   expect(screen.queryByText('Your phone blocked the shield')).toBeNull();
   await tap('Shield inactive');
   expect(screen.getByText(/off and on again/)).toBeVisible();
+});
+
+test('the keyboard takes the place of the tab bar, and of a header that crowds the editor', async () => {
+  const keyboard = event =>
+    happen(() =>
+      DeviceEventEmitter.emit(event, {
+        endCoordinates: { screenY: 300, height: 300 },
+      }),
+    );
+  Dimensions.set({
+    window: { width: 320, height: 640, scale: 2, fontScale: 2 },
+  });
+  const app = await show(startApp());
+  await keyboard('keyboardDidShow');
+  expect(screen.queryByRole('tab')).toBeNull();
+  await keyboard('keyboardDidHide');
+  expect(screen.getAllByRole('tab')).toHaveLength(4);
+
+  await happen(() => [app.start(), app.finish()]);
+  expect(screen.getByText('What stays with you?')).toBeVisible();
+  await keyboard('keyboardDidShow');
+  expect(screen.queryByText('What stays with you?')).toBeNull();
 });
 
 test('a plan being edited is still there after a shield', async () => {
