@@ -38,6 +38,7 @@ for (const { name, width, height, large = false, locale = 'en-GB' } of SIZES) {
       test.slow();
       let count = 0;
       async function look(screen) {
+        await page.evaluate(() => scrollTo(0, 0));
         await page.mouse.move(0, 0);
         await page.clock.runFor(600);
         count += 1;

@@ -17,8 +17,8 @@ const notices = [...folders].map(folder => {
     readFileSync(`${folder}/package.json`, 'utf8'),
   );
   const file = readdirSync(folder).find(entry => /^licen[cs]e/i.test(entry));
-  const text = file ? readFileSync(`${folder}/${file}`, 'utf8').trim() : '';
-  return `==== ${name} (${license})\n\n${text}`.trim();
+  const text = file ? readFileSync(`${folder}/${file}`, 'utf8') : '';
+  return `==== ${name} (${license})\n\n${text.replaceAll('\r', '')}`.trim();
 });
 
 writeFileSync(OUTPUT, `${[...new Set(notices)].sort().join('\n\n')}\n`);

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { t } from '../i18n/translate';
 import { MAX_MINUTES } from '../plan/plan';
 import { readMinutes } from '../plan/typedNumbers';
-import { space } from '../theme/tokens';
+import { size, space } from '../theme/tokens';
 import { Problem } from './AppText';
 import { Chip, ChipRow } from './Chip';
 import { Stepper } from './Stepper';
@@ -48,20 +48,26 @@ export function LengthControl({
         onChange={onChange}
       />
       {minutes === null && <Problem centered>{t('length.invalid')}</Problem>}
-      <ChipRow label={t('plan.duration')} centered>
-        {PRESETS.map(preset => (
-          <Chip
-            key={preset}
-            text={String(preset)}
-            label={t('length.preset', { count: preset })}
-            selected={preset === minutes}
-            disabled={preset < least}
-            onPress={() => onChange(String(preset))}
-          />
-        ))}
-      </ChipRow>
+      <View style={styles.presets}>
+        <ChipRow label={t('plan.duration')} centered>
+          {PRESETS.map(preset => (
+            <Chip
+              key={preset}
+              text={String(preset)}
+              label={t('length.preset', { count: preset })}
+              selected={preset === minutes}
+              disabled={preset < least}
+              onPress={() => onChange(String(preset))}
+            />
+          ))}
+        </ChipRow>
+      </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ control: { gap: space.lg } });
+const styles = StyleSheet.create({
+  control: { gap: space.lg },
+  // Five to a row, which on the narrowest phone reaches into a card's padding.
+  presets: { width: 5 * size.touch + 5 * space.sm, alignSelf: 'center' },
+});

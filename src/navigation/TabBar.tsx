@@ -1,11 +1,12 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
-import { useEffect, useState, type ReactElement } from 'react';
-import { Keyboard, StyleSheet, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '../components/AppText';
 import { cardStyles } from '../components/Card';
 import { Icon } from '../components/Icon';
 import { Tappable } from '../components/Tappable';
 import { useTabBarSpace } from '../context/tabBarSpace';
+import { useKeyboardShown } from '../context/useKeyboardShown';
 import { t } from '../i18n/translate';
 import type { TabRoutes } from '../screens/routes';
 import type { IconName } from '../theme/iconPaths';
@@ -17,18 +18,6 @@ const ICONS: Record<keyof TabRoutes, IconName> = {
   Journal: 'journal',
   Settings: 'settings',
 };
-
-function useKeyboardShown(): boolean {
-  const [shown, setShown] = useState(false);
-  useEffect(() => {
-    const listeners = [
-      Keyboard.addListener('keyboardDidShow', () => setShown(true)),
-      Keyboard.addListener('keyboardDidHide', () => setShown(false)),
-    ];
-    return () => listeners.forEach(listener => listener.remove());
-  }, []);
-  return shown;
-}
 
 /** A floating pill. */
 export function TabBar({

@@ -75,5 +75,5 @@ export const InterstitialScreen = withPlan(function Interstitial({
 
 const styles = StyleSheet.create({
   app: { alignItems: 'center', gap: space.md, marginVertical: space.lg },
-  offer: { paddingHorizontal: space.xxl },
+  offer: { maxWidth: 264, alignSelf: 'center' },
 });

@@ -52,6 +52,6 @@ const styles = StyleSheet.create({
     rowGap: space.lg,
     paddingRight: space.xs,
   },
-  third: { width: '33.3%', gap: space.xs },
-  half: { width: '50%' },
+  third: { width: '33.3%', gap: space.xs, paddingRight: space.sm },
+  half: { width: '50%', paddingRight: space.sm },
 });
