@@ -18,6 +18,13 @@ test('26 weeks start on a Monday and end today', () => {
   ]);
 });
 
+test('a day with prayers is drawn even if the plan is dated after it', () => {
+  expect(
+    gridOf('2027-01-06', '2099-01-01', [day('2027-01-04', 1, 2)]).first,
+  ).toBe(25 * 7);
+  expect(gridOf('2027-01-06', '2099-01-01', []).first).toBe(25 * 7 + 2);
+});
+
 test('a tap picks the nearest drawn cell', () => {
   const grid = gridOf('2027-01-06', '2026-12-29', []);
   expect(grid.first).toBe(24 * 7 + 1);

@@ -29,7 +29,9 @@ export function userOf(page) {
 
     /** Stops the clock, so that only `wait` moves it. */
     async stopClock() {
-      await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 2000);
+      await page.clock.pauseAt(
+        (await page.evaluate(() => Date.now())) + 10_000,
+      );
     },
 
     /** The preview holds an unload back until its last commit is stored. */

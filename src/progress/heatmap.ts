@@ -28,9 +28,13 @@ export function gridOf(
 ): HeatmapGrid {
   const firstMonday = gridStart(today);
   const last = daysFrom(firstMonday, today);
+  // A flight west or a wrong clock can put prayers before the plan's creation.
+  const starts = [createdOn, days[0]?.date ?? today].map(date =>
+    daysFrom(firstMonday, date),
+  );
   return {
     firstMonday,
-    first: Math.min(Math.max(0, daysFrom(firstMonday, createdOn)), last),
+    first: Math.max(0, Math.min(...starts)),
     last,
     levels: levelsFrom(firstMonday, last + 1, days),
   };
