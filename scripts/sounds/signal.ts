@@ -22,7 +22,7 @@ export const sine = (hertz: number, seconds: number, phase = 0): number =>
   Math.sin(2 * Math.PI * (hertz * seconds + phase));
 
 /** A one-pole low-pass filter. */
-export function lowPass(hertz: number): (sample: number) => number {
+function lowPass(hertz: number): (sample: number) => number {
   const pull = 1 - Math.exp((-2 * Math.PI * hertz) / RATE);
   let level = 0;
   return sample => (level += pull * (sample - level));

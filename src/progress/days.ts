@@ -14,7 +14,7 @@ export interface DayRecord {
 
 export type DayLevel = 'none' | 'partial' | 'full';
 
-export function levelOf(day: DayRecord | undefined): DayLevel {
+function levelOf(day: DayRecord | undefined): DayLevel {
   if (!day || day.completed === 0) {
     return 'none';
   }
