@@ -67,12 +67,7 @@ export function PrayingView({ plan, prayer }: Props): ReactElement {
       <AppText variant="title" centered>
         {t(`prayerType.${prayer.prayerType}`)}
       </AppText>
-      <Countdown prayer={prayer} />
-      {timeUp ? (
-        <StayLonger prayer={prayer} />
-      ) : (
-        <RunningControls prayer={prayer} />
-      )}
+      {/* Above the ring, where a small screen shows them without scrolling. */}
       {waiting && (
         <Hint centered>
           {t(
@@ -84,6 +79,12 @@ export function PrayingView({ plan, prayer }: Props): ReactElement {
         </Hint>
       )}
       {showBellLimit && <Hint centered>{t('timer.bellLimit')}</Hint>}
+      <Countdown prayer={prayer} />
+      {timeUp ? (
+        <StayLonger prayer={prayer} />
+      ) : (
+        <RunningControls prayer={prayer} />
+      )}
       <LeaveGuard />
     </Screen>
   );
